@@ -1,0 +1,46 @@
+import type { Locale } from './locales.js';
+import { getTranslator } from './translator.js';
+
+interface LabelledStay {
+  kind: 'booked' | 'blocked';
+  title: string | null;
+  guestName: string | null;
+}
+
+interface StayNotificationInput {
+  propertyName: string;
+  action: 'created' | 'changed' | 'removed';
+  /** The first of the `stayCount` stays that the operation affected. */
+  stay: LabelledStay & { startDate: string; endDate: string };
+  stayCount: number;
+}
+
+/** Never contains an email address, since feeds and lock screens are read outside the app. */
+export function getStayLabel(locale: Locale, stay: LabelledStay): string {
+  return stay.title ?? stay.guestName ?? getTranslator(locale)(`stayKinds.${stay.kind}`);
+}
+
+export function formatStayNotification(
+  locale: Locale,
+  { propertyName, action, stay, stayCount }: StayNotificationInput,
+): { title: string; body: string } {
+  const t = getTranslator(locale);
+  const dateRange = formatDateRange(locale, stay.startDate, stay.endDate);
+  const body =
+    stayCount === 1
+      ? t(`push.${action}.single`, { stayLabel: getStayLabel(locale, stay), dateRange })
+      : t(`push.${action}.multiple`, { stayCount, dateRange });
+  return { title: propertyName, body };
+}
+
+function formatDateRange(locale: Locale, startDate: string, endDate: string): string {
+  // The app writes the day before the month in English too.
+  const formatter = new Intl.DateTimeFormat(locale === 'en' ? 'en-GB' : locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    // A YYYY-MM-DD string parses as midnight UTC.
+    timeZone: 'UTC',
+  });
+  return formatter.formatRange(new Date(startDate), new Date(endDate));
+}
