@@ -1,0 +1,7 @@
+import { pino } from 'pino';
+
+export function createRecordingLogger() {
+  const logEntries: unknown[] = [];
+  const logger = pino({ level: 'warn' }, { write: (line) => logEntries.push(JSON.parse(line)) });
+  return { logger, logEntries };
+}
