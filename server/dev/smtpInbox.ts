@@ -26,7 +26,7 @@ interface SmtpInboxOptions {
   onMessage?: (message: InboxMessage) => void;
 }
 
-const loopbackAddress = '127.0.0.1';
+const LOOPBACK_ADDRESS = '127.0.0.1';
 
 /** Starts an SMTP server on a free loopback port that stores messages and relays none. */
 export async function startSmtpInbox({ onMessage }: SmtpInboxOptions = {}): Promise<SmtpInbox> {
@@ -35,7 +35,7 @@ export async function startSmtpInbox({ onMessage }: SmtpInboxOptions = {}): Prom
     messages.push(message);
     onMessage?.(message);
   });
-  const listener = smtpServer.listen(0, loopbackAddress);
+  const listener = smtpServer.listen(0, LOOPBACK_ADDRESS);
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
 
@@ -50,7 +50,7 @@ export async function startSmtpInbox({ onMessage }: SmtpInboxOptions = {}): Prom
   }
 
   return {
-    smtpUrl: `smtp://${loopbackAddress}:${port}`,
+    smtpUrl: `smtp://${LOOPBACK_ADDRESS}:${port}`,
     listMessages,
     getLatestMessage,
     close: () => new Promise((resolve) => smtpServer.close(resolve)),

@@ -14,7 +14,7 @@ export interface MailGateway {
 }
 
 // Requests wait for delivery, so a stalled SMTP step must fail before the app's 15 s timeout.
-const smtpTimeouts = {
+const SMTP_TIMEOUTS = {
   dnsTimeout: 2_000,
   connectionTimeout: 3_000,
   greetingTimeout: 3_000,
@@ -22,7 +22,7 @@ const smtpTimeouts = {
 };
 
 export function createSmtpMailGateway(options: { smtpUrl: string; mailFrom: string }): MailGateway {
-  const transport = createTransport({ url: options.smtpUrl, ...smtpTimeouts });
+  const transport = createTransport({ url: options.smtpUrl, ...SMTP_TIMEOUTS });
 
   return {
     async sendMail(recipientEmail, { subject, text, html, inlineImages }) {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-const photoVariants = ['full', 'thumbnail'] as const;
+const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
 
-export type PhotoVariant = (typeof photoVariants)[number];
+export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 export type PhotoFiles = Record<PhotoVariant, Buffer>;
 
 export interface PhotoStorage {
@@ -37,7 +37,7 @@ async function writeDirectoryAtomically(directory: string, files: PhotoFiles): P
   const temporaryDirectory = `${directory}.tmp`;
   await mkdir(temporaryDirectory, { recursive: true, mode: 0o700 });
   try {
-    for (const variant of photoVariants) {
+    for (const variant of PHOTO_VARIANTS) {
       await writeFile(getVariantPath(temporaryDirectory, variant), files[variant], { flush: true });
     }
     await flushDirectory(temporaryDirectory);

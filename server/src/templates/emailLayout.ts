@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import type { MailContent } from '../gateways/mailGateway.js';
 import type { Locale } from '../i18n/locales.js';
 import { getTranslator } from '../i18n/translator.js';
-import { logoSvg } from './artwork.js';
+import { LOGO_SVG } from './artwork.js';
 import { compileHtmlTemplate, compileTextTemplate } from './compileTemplate.js';
 
 interface EmailValues extends Record<string, string> {
@@ -18,7 +18,7 @@ type EmailTemplate = (locale: Locale, values: EmailValues) => MailContent;
 const logoImage = {
   cid: 'logo@kabino',
   filename: 'kabino.png',
-  content: await sharp(Buffer.from(logoSvg)).resize(96).png().toBuffer(),
+  content: await sharp(Buffer.from(LOGO_SVG)).resize(96).png().toBuffer(),
 };
 
 // Tables and inline styles are the only layout that every mail client supports.

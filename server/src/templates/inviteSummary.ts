@@ -1,10 +1,11 @@
 import type { Locale } from '../i18n/locales.js';
 import { getTranslator } from '../i18n/translator.js';
+import type { Role } from '../schemas/common.js';
 
 export interface InviteSummary {
   inviterName: string;
   propertyName: string;
-  role: 'owner' | 'maintainer' | 'viewer';
+  role: Role;
   token: string;
 }
 

@@ -1,6 +1,6 @@
 import type { Locale } from '../i18n/locales.js';
 import { getTranslator } from '../i18n/translator.js';
-import { cabinSvg, logoSvg } from './artwork.js';
+import { CABIN_SVG, LOGO_SVG } from './artwork.js';
 import { compileHtmlTemplate } from './compileTemplate.js';
 
 interface PageValues extends Record<string, string> {
@@ -9,7 +9,7 @@ interface PageValues extends Record<string, string> {
 
 type PageTemplate = (locale: Locale, values: PageValues) => string;
 
-const stylesheet = `
+const STYLESHEET = `
   :root {
     --page-top: #17559A; --page-bottom: #0C2C52; --surface: #FFFFFF; --panel: #F3F5F8;
     --border: #DFE4EA; --text: #141A20; --text-secondary: #5A6672;
@@ -22,7 +22,7 @@ const stylesheet = `
       --page-top: #0E1114; --page-bottom: #0E1114; --surface: #1A1F24; --panel: #262D35;
       --border: #2A3138; --text: #EEF1F4; --text-secondary: #9AA5AF;
       --accent: #5AA7F2; --on-accent: #06182B;
-      --sky-top: #17559A; --sky-bottom: #3580CC; --mountain: #2766A9; --hill: #1A4D87;
+      --sky-top: #1D62AB; --sky-bottom: #4390DC; --mountain: #245F9F; --hill: #1A4D87;
       --forest: #0C2C52; --wall: #133A69;
     }
   }
@@ -43,7 +43,10 @@ const stylesheet = `
   .panel { padding: 12px 16px; border-radius: 12px; background: var(--panel); }
   .secondary { display: block; color: var(--text-secondary); font-size: 14px; }
   .divided { margin-top: 4px; padding-top: 16px; border-top: 1px solid var(--border); }
-  .token { font: 13px/1.5 Menlo, Consolas, monospace; text-align: center; -webkit-user-select: all; user-select: all; }
+  .token {
+    font: 14px/1.5 Menlo, Consolas, monospace; text-align: center; word-break: break-all;
+    -webkit-user-select: all; user-select: all;
+  }
   .button {
     padding: 14px 16px; border-radius: 12px; background: var(--accent); color: var(--on-accent);
     font-weight: 600; text-align: center; text-decoration: none;
@@ -62,12 +65,12 @@ export function compilePageTemplate(bodySource: string): PageTemplate {
   <meta name="robots" content="noindex">
   <link rel="icon" href="data:,">
   <title>{{heading}} · Kabino</title>
-  <style>${stylesheet}</style>
+  <style>${STYLESHEET}</style>
 </head>
 <body>
-  <header>${logoSvg}Kabino</header>
+  <header>${LOGO_SVG}Kabino</header>
   <main>
-    ${cabinSvg}
+    ${CABIN_SVG}
     <div class="content">
       <h1>{{heading}}</h1>
       ${bodySource}
