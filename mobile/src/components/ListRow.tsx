@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { spacing, type ColorName } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** The current setting, shown at the end of the row. */
+  value?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  chevron?: boolean;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  trailing,
+  chevron,
+  onPress,
+  disabled,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.labels}>
+        <Text weight="medium" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {!!value && (
+        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {chevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View style={styles.row} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.row}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  labels: { flex: 1, paddingVertical: spacing.xs },
+  value: { maxWidth: '50%' },
+});

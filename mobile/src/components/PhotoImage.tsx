@@ -1,0 +1,24 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+import type { Photo } from '../api/generated';
+import type { PhotoSize } from '../api/photoSource';
+import { usePhotoUri } from '../hooks/usePhotoUri';
+
+interface PhotoImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+  photo: Photo;
+  size: PhotoSize;
+}
+
+/** Decorative; the enclosing control carries the label. The thumbnail stands in until `size` loads. */
+export function PhotoImage({ photo, size, ...imageProps }: PhotoImageProps): ReactElement {
+  const thumbnailUri = usePhotoUri(photo, 'thumbnail');
+  const uri = usePhotoUri(photo, size);
+  return (
+    <Image
+      accessibilityLabel=""
+      source={uri ?? thumbnailUri}
+      cachePolicy="memory"
+      {...imageProps}
+    />
+  );
+}

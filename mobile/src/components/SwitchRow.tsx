@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { useColors } from '../store/palette';
+import { fixedColors } from '../theme';
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({
+  title,
+  subtitle,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <Switch
+          aria-label={title}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+          thumbColor={fixedColors.white}
+          trackColor={{ false: colors.blockedStripe, true: colors.accent }}
+          ios_backgroundColor={colors.blockedStripe}
+          style={{ alignSelf: 'center' }}
+        />
+      }
+    />
+  );
+}

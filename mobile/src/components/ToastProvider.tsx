@@ -1,0 +1,36 @@
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { playSuccessHaptic } from '../lib/haptics';
+import { ToastContext, type Toast, type ToastMessage } from '../store/toast';
+import { ToastOverlay } from './ToastOverlay';
+
+const DURATION_MS: Record<ToastMessage['tone'], number> = { success: 2500, danger: 6000 };
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [message, setMessage] = useState<ToastMessage | null>(null);
+
+  useEffect(() => {
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(() => setMessage(null), DURATION_MS[message.tone]);
+    return () => clearTimeout(timer);
+  }, [message]);
+
+  const toast = useMemo<Toast>(
+    () => ({
+      showSuccess: (text) => {
+        playSuccessHaptic();
+        setMessage({ text, tone: 'success' });
+      },
+      showError: (text) => setMessage({ text, tone: 'danger' }),
+    }),
+    [],
+  );
+
+  return (
+    <ToastContext value={toast}>
+      {children}
+      {message && <ToastOverlay {...message} />}
+    </ToastContext>
+  );
+}

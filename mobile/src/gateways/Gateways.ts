@@ -1,0 +1,18 @@
+import type { DialogGateway } from './DialogGateway';
+import type { PhotoCache } from './PhotoCache';
+import type { PushGateway } from './PushGateway';
+import type { ShareGateway } from './ShareGateway';
+import type { SystemSettingsGateway } from './SystemSettingsGateway';
+import type { TokenStorage } from './TokenStorage';
+import type { UploadGateway } from './UploadGateway';
+
+/** The device services that an entry point hands to the app. */
+export interface Gateways {
+  dialog: DialogGateway;
+  photoCache: PhotoCache;
+  push: PushGateway;
+  share: ShareGateway;
+  systemSettings: SystemSettingsGateway;
+  tokenStorage: TokenStorage;
+  upload: UploadGateway;
+}

@@ -1,0 +1,71 @@
+import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
+import { Platform } from 'react-native';
+import { z } from 'zod';
+import { registerDeviceToken, unregisterDeviceToken } from '../../api/generated';
+import type { DeviceToken, PushGateway, PushPermission } from '../PushGateway';
+
+/** The server names this channel in every Android message. */
+const CHANNEL_ID = 'stays';
+
+const payloadSchema = z.object({
+  propertyId: z.uuid(),
+  stayId: z.uuid(),
+  action: z.enum(['created', 'changed', 'removed']),
+  startDate: z.iso.date(),
+});
+
+function parsePermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'undetermined' : 'denied';
+}
+
+function parseDeviceToken({ type, data }: Notifications.DevicePushToken): DeviceToken {
+  return { token: String(data), platform: type === 'ios' ? 'ios' : 'android' };
+}
+
+/** Android shows no permission prompt until the app has a channel. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: t('push.channelName'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export const expoPush: PushGateway = {
+  getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
+
+  async requestPermission() {
+    await createAndroidChannel();
+    return parsePermission(await Notifications.requestPermissionsAsync());
+  },
+
+  async getDeviceToken() {
+    await createAndroidChannel();
+    return parseDeviceToken(await Notifications.getDevicePushTokenAsync());
+  },
+
+  onTokenChange(handler) {
+    const subscription = Notifications.addPushTokenListener((token) =>
+      handler(parseDeviceToken(token)),
+    );
+    return () => subscription.remove();
+  },
+
+  async register(token, platform) {
+    await registerDeviceToken({ body: { token, platform } });
+  },
+
+  async unregister(token) {
+    await unregisterDeviceToken({ body: { token } });
+  },
+
+  onOpen(handler) {
+    const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+      const payload = payloadSchema.safeParse(response.notification.request.content.data);
+      if (payload.success) handler(payload.data);
+    });
+    return () => subscription.remove();
+  },
+};

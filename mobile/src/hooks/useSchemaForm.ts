@@ -1,0 +1,17 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { getValidationMessage } from '../lib/validation';
+
+/** A form that validates against `schema`, with translated messages. */
+export function useSchemaForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<Input>,
+): UseFormReturn<Input, unknown, Output> {
+  const { t } = useTranslation();
+  return useForm<Input, unknown, Output>({
+    defaultValues,
+    resolver: zodResolver(schema, { error: (issue) => getValidationMessage(issue, t) }),
+  });
+}

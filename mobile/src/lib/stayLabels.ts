@@ -1,0 +1,14 @@
+import type { TFunction } from 'i18next';
+import type { Stay } from '../api/generated';
+
+type LabelledStay = Pick<Stay, 'kind' | 'title' | 'guestName'> & Partial<Pick<Stay, 'guestEmail'>>;
+
+/** A booking has neither name nor email once its guest has deleted their account. */
+export function getGuestLabel(stay: LabelledStay, t: TFunction): string {
+  return stay.guestName ?? stay.guestEmail ?? t('common.formerMember');
+}
+
+/** The title, else the guest, else "Blocked". */
+export function getStayLabel(stay: LabelledStay, t: TFunction): string {
+  return stay.title ?? (stay.kind === 'booked' ? getGuestLabel(stay, t) : t('common.blocked'));
+}

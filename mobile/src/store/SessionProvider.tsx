@@ -1,0 +1,68 @@
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { onSessionRejected, setSessionToken } from '../api/client';
+import type { Session, User } from '../api/generated';
+import { changeLanguage } from '../i18n/i18n';
+import { useGateways } from './gateways';
+import { SessionContext, type SessionStore } from './session';
+import { deleteSession, loadSession, saveSession, saveUser } from './sessionStorage';
+
+/** Renders nothing until the stored session has been read, which needs no network. */
+export function SessionProvider({ children }: PropsWithChildren): ReactElement | null {
+  const { tokenStorage } = useGateways();
+  const [isRestored, setIsRestored] = useState(false);
+  const [user, setUser] = useState<User | null>(null);
+  const [hasExpired, setHasExpired] = useState(false);
+
+  const applySession = useCallback((session: Session | null) => {
+    setSessionToken(session?.token);
+    if (session) changeLanguage(session.user.locale);
+    setUser(session?.user ?? null);
+  }, []);
+
+  const store = useMemo<SessionStore>(
+    () => ({
+      user,
+      hasExpired,
+      startSession: async (session) => {
+        await saveSession(tokenStorage, session);
+        setHasExpired(false);
+        applySession(session);
+      },
+      updateUser: async (updatedUser) => {
+        changeLanguage(updatedUser.locale);
+        setUser((currentUser) => (currentUser?.id === updatedUser.id ? updatedUser : currentUser));
+        await saveUser(updatedUser);
+      },
+      endSession: async () => {
+        applySession(null);
+        await deleteSession(tokenStorage);
+      },
+    }),
+    [user, hasExpired, tokenStorage, applySession],
+  );
+
+  useEffect(() => {
+    loadSession(tokenStorage)
+      .then(applySession)
+      .catch((error: unknown) => console.warn('The stored session is unreadable', error))
+      .finally(() => setIsRestored(true));
+  }, [tokenStorage, applySession]);
+
+  useEffect(
+    () =>
+      onSessionRejected(() => {
+        setHasExpired(true);
+        void store.endSession();
+      }),
+    [store],
+  );
+
+  return isRestored ? <SessionContext value={store}>{children}</SessionContext> : null;
+}
