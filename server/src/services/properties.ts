@@ -1,0 +1,92 @@
+import { and, eq } from 'drizzle-orm';
+import type { AppContext } from '../context.js';
+import { countRows, runInTransaction, type Database } from '../db/database.js';
+import { memberships } from '../db/schema/members.js';
+import { properties, type PropertyRow } from '../db/schema/properties.js';
+import { ApiError, createIdConflictError } from '../lib/apiError.js';
+import { generateFeedToken } from '../lib/feedLink.js';
+import { hasFieldValues } from '../lib/objects.js';
+import { LIMITS } from '../limits.js';
+import type {
+  CreatePropertyRequest,
+  UpdatePropertySettingsRequest,
+} from '../schemas/properties.js';
+import { findPropertyAccess } from './authorization.js';
+import { insertMembership } from './memberships.js';
+
+const DEFAULT_BOOKING_WINDOW_MONTHS = 12;
+
+/** Creates the property with `userId` as its owner. A retry of the same request writes nothing. */
+export function createProperty(
+  context: AppContext,
+  userId: string,
+  request: CreatePropertyRequest,
+): void {
+  const { db, clock } = context;
+  const { id, name, timezone, bookingWindowMonths = DEFAULT_BOOKING_WINDOW_MONTHS } = request;
+  const fields = { id, name, timezone, bookingWindowMonths, createdBy: userId };
+
+  runInTransaction(db, () => {
+    const savedProperty = findPropertyRow(db, id);
+    if (savedProperty) {
+      if (hasFieldValues(savedProperty, fields) && findPropertyAccess(context, userId, id)) return;
+      throw createIdConflictError(id);
+    }
+
+    assertOwnershipCapacity(db, userId);
+    db.insert(properties)
+      .values({ ...fields, feedToken: generateFeedToken(), updatedAt: clock.now() })
+      .run();
+    insertMembership(context, { propertyId: id, userId, role: 'owner' });
+  });
+}
+
+export function updatePropertySettings(
+  { db, clock }: AppContext,
+  propertyId: string,
+  settings: UpdatePropertySettingsRequest,
+): void {
+  db.update(properties)
+    .set({ ...settings, updatedAt: clock.now() })
+    .where(eq(properties.id, propertyId))
+    .run();
+}
+
+/** Stays, memberships, invites, contacts and photo rows are deleted by cascade. */
+export function deleteProperty(context: AppContext, propertyId: string, confirmName: string): void {
+  const { changes } = context.db
+    .delete(properties)
+    .where(and(eq(properties.id, propertyId), eq(properties.name, confirmName)))
+    .run();
+  if (changes === 0) {
+    throw new ApiError(
+      'confirmation_mismatch',
+      `confirmName (${confirmName}) is not the property's name`,
+    );
+  }
+  enqueuePhotoFileRemoval(context, propertyId);
+}
+
+/** Call after the deletion of the property has been committed. */
+export function enqueuePhotoFileRemoval(
+  { backgroundTasks, photoStorage }: AppContext,
+  propertyId: string,
+): void {
+  backgroundTasks.enqueue('removePropertyPhotos', () =>
+    photoStorage.removePropertyPhotos(propertyId),
+  );
+}
+
+function findPropertyRow(db: Database, propertyId: string): PropertyRow | undefined {
+  return db.select().from(properties).where(eq(properties.id, propertyId)).get();
+}
+
+function assertOwnershipCapacity(db: Database, userId: string): void {
+  const limit = LIMITS.ownedPropertiesPerUser;
+  const isOwnedByUser = and(eq(memberships.userId, userId), eq(memberships.role, 'owner'));
+  if (countRows(db, memberships, isOwnedByUser) >= limit) {
+    throw new ApiError('property_limit_reached', `A user owns at most ${limit} properties`, {
+      limit,
+    });
+  }
+}

@@ -1,0 +1,10 @@
+import type { AppContext } from '../context.js';
+import { pruneSessions } from './sessions.js';
+import { pruneVerificationCodes } from './verificationCodes.js';
+
+/** Only reclaims space: an expired record is rejected whether or not it has been pruned. */
+export function pruneExpiredRecords({ db, clock }: AppContext): void {
+  const now = clock.now();
+  pruneSessions(db, now);
+  pruneVerificationCodes(db, now);
+}

@@ -1,0 +1,13 @@
+import type { AppContext } from '../context.js';
+import { runInTransaction } from '../db/database.js';
+import type { UserRow } from '../db/schema/accounts.js';
+import type { Session } from '../schemas/auth.js';
+import { createSession } from './sessions.js';
+import { toUser } from './users.js';
+
+/** The last step of every sign-in method, once `user` is authenticated. */
+export function completeSignIn(context: AppContext, user: UserRow): Session {
+  return runInTransaction(context.db, () => {
+    return { token: createSession(context, user.id), user: toUser(user) };
+  });
+}
