@@ -1,0 +1,33 @@
+import type { Gateways } from '../../src/gateways/Gateways';
+import type { FakePushGateway } from '../FakePushGateway';
+import { browserDialogGateway } from './browserDialogGateway';
+import { browserPhotoCache } from './browserPhotoCache';
+import { browserShareGateway } from './browserShareGateway';
+import { browserTokenStorage } from './browserTokenStorage';
+import { browserUploadGateway } from './browserUploadGateway';
+import './preview.css';
+
+/** Simulates a visit to the system settings and the return to the app. */
+async function simulateSystemSettings(push: FakePushGateway): Promise<void> {
+  const isAllowed = await browserDialogGateway.requestConfirmation({
+    title: 'System settings',
+    message: 'A phone opens its settings here. Allow notifications?',
+    confirmLabel: 'Allow',
+    cancelLabel: 'Cancel',
+  });
+  if (isAllowed) push.permission = 'granted';
+  // react-native-web derives AppState changes from this event.
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
+export function createBrowserGateways(push: FakePushGateway): Gateways {
+  return {
+    dialog: browserDialogGateway,
+    photoCache: browserPhotoCache,
+    push,
+    share: browserShareGateway,
+    systemSettings: { openSettings: () => simulateSystemSettings(push) },
+    tokenStorage: browserTokenStorage,
+    upload: browserUploadGateway,
+  };
+}
