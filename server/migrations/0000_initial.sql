@@ -87,6 +87,47 @@ CREATE TABLE `memberships` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `memberships_property_id_user_id_unique` ON `memberships` (`property_id`,`user_id`);--> statement-breakpoint
 CREATE INDEX `memberships_user_id_index` ON `memberships` (`user_id`);--> statement-breakpoint
+CREATE TABLE `oauth_attempts` (
+	`state_hash` text PRIMARY KEY NOT NULL,
+	`provider` text NOT NULL,
+	`nonce` text NOT NULL,
+	`code_verifier` text NOT NULL,
+	`app_return_url` text NOT NULL,
+	`app_state` text NOT NULL,
+	`app_code_challenge` text NOT NULL,
+	`expires_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `oauth_codes` (
+	`code_hash` text PRIMARY KEY NOT NULL,
+	`identity_id` text NOT NULL,
+	`app_code_challenge` text NOT NULL,
+	`email` text,
+	`is_email_verified` integer NOT NULL,
+	`expires_at` integer NOT NULL,
+	FOREIGN KEY (`identity_id`) REFERENCES `oauth_identities`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `oauth_identities` (
+	`id` text PRIMARY KEY NOT NULL,
+	`provider` text NOT NULL,
+	`subject` text NOT NULL,
+	`user_id` text,
+	`display_name` text,
+	`refresh_token` text,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `oauth_identities_provider_subject_unique` ON `oauth_identities` (`provider`,`subject`);--> statement-breakpoint
+CREATE INDEX `oauth_identities_user_id_index` ON `oauth_identities` (`user_id`);--> statement-breakpoint
+CREATE TABLE `oauth_pending_sign_ins` (
+	`token_hash` text PRIMARY KEY NOT NULL,
+	`identity_id` text NOT NULL,
+	`expires_at` integer NOT NULL,
+	FOREIGN KEY (`identity_id`) REFERENCES `oauth_identities`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `emergency_contacts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`property_id` text NOT NULL,

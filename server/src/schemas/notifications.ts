@@ -43,3 +43,4 @@ export const notificationOperations = {
 };
 
 export type DevicePlatform = z.infer<typeof devicePlatformSchema>;
+export type RegisterDeviceTokenRequest = z.infer<typeof registerDeviceTokenRequestSchema>;

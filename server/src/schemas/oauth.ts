@@ -21,12 +21,8 @@ const startQuerySchema = z.object({
   code_challenge_method: z.literal('S256'),
 });
 
-// Loose, because providers add parameters of their own, such as `iss` and Apple's `user`.
-const callbackParametersSchema = z.looseObject({
-  state: secretTokenSchema,
-  code: z.string().optional(),
-  error: z.string().optional(),
-});
+// The provider's gateway reads the other parameters: `code` or `error`, and Apple's `user`.
+const callbackParametersSchema = z.object({ state: secretTokenSchema }).catchall(z.string());
 
 const exchangeOAuthCodeRequestSchema = z
   .object({
@@ -119,3 +115,10 @@ export const oauthOperations = {
     response: { status: 200, schema: sessionSchema },
   }),
 };
+
+export type StartOAuthQuery = z.infer<typeof startQuerySchema>;
+export type OAuthCallbackParameters = z.infer<typeof callbackParametersSchema>;
+export type ExchangeOAuthCodeRequest = z.infer<typeof exchangeOAuthCodeRequestSchema>;
+export type OAuthExchangeResult = z.infer<typeof oauthExchangeResultSchema>;
+export type OAuthEmailCodeRequest = z.infer<typeof oauthEmailCodeRequestSchema>;
+export type ConfirmOAuthEmailRequest = z.infer<typeof confirmOAuthEmailRequestSchema>;

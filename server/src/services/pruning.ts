@@ -1,4 +1,5 @@
 import type { AppContext } from '../context.js';
+import { pruneOAuthRecords } from './oauth/pruning.js';
 import { pruneSessions } from './sessions.js';
 import { pruneVerificationCodes } from './verificationCodes.js';
 
@@ -6,5 +7,6 @@ import { pruneVerificationCodes } from './verificationCodes.js';
 export function pruneExpiredRecords({ db, clock }: AppContext): void {
   const now = clock.now();
   pruneSessions(db, now);
+  pruneOAuthRecords(db, now);
   pruneVerificationCodes(db, now);
 }

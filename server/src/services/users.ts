@@ -16,6 +16,10 @@ export function createUser({ db, clock }: AppContext, fields: NewUser): UserRow 
     .get();
 }
 
+export function findUserById(db: Database, userId: string): UserRow | undefined {
+  return db.select().from(users).where(eq(users.id, userId)).get();
+}
+
 export function findUserByEmail(db: Database, email: string): UserRow | undefined {
   return db.select().from(users).where(eq(users.email, email)).get();
 }
