@@ -102,6 +102,7 @@ export type FontWeight = keyof typeof fonts;
 
 // Each weight is its own family: Android ignores `fontWeight` for fonts loaded at run time.
 export const typography = {
+  wordmark: { fontFamily: fonts.bold, fontSize: 38, lineHeight: 46, letterSpacing: -1 },
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   header: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 22 },

@@ -9,7 +9,7 @@ interface CabinIllustrationProps {
   style: StyleProp<ViewStyle>;
 }
 
-const TREE_PATH = 'M0-80 17-50H9L24-26H13L30 0H-30L-13-26H-24L-9-50H-17Z';
+export const TREE_PATH = 'M0-80 17-50H9L24-26H13L30 0H-30L-13-26H-24L-9-50H-17Z';
 const TREE_TRANSFORMS = [
   'translate(24 222) scale(1)',
   'translate(58 222) scale(0.76)',

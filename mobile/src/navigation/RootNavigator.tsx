@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { ToastProvider } from '../components/ToastProvider';
+import { InviteLinkProvider } from '../store/InviteLinkProvider';
 import { PaletteContext } from '../store/palette';
 import { QueryProvider } from '../store/QueryProvider';
 import { useSession } from '../store/session';
@@ -21,11 +22,13 @@ export function RootNavigator(): ReactElement {
     <PaletteContext value={paletteName}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <ToastProvider>
-        <QueryProvider key={user?.id}>
-          <NavigationContainer theme={theme} onReady={SplashScreen.hide}>
-            {user ? <AppNavigator /> : <AuthNavigator />}
-          </NavigationContainer>
-        </QueryProvider>
+        <InviteLinkProvider>
+          <QueryProvider key={user?.id}>
+            <NavigationContainer theme={theme} onReady={SplashScreen.hide}>
+              {user ? <AppNavigator /> : <AuthNavigator />}
+            </NavigationContainer>
+          </QueryProvider>
+        </InviteLinkProvider>
       </ToastProvider>
     </PaletteContext>
   );

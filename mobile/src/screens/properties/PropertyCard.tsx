@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { PropertySummary } from '../../api/generated';
+import { CabinIllustration } from '../../components/CabinIllustration';
+import { Card } from '../../components/Card';
+import { PhotoImage } from '../../components/PhotoImage';
+import { RoleBadge } from '../../components/RoleBadge';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { getCoverScene } from '../../lib/scenes';
+import { createStyles } from '../../store/palette';
+import { radii, spacing } from '../../theme';
+import { usePropertyStatusText } from './usePropertyStatusText';
+
+interface PropertyCardProps {
+  property: PropertySummary;
+  onPress: () => void;
+}
+
+export function PropertyCard({ property, onPress }: PropertyCardProps): ReactElement {
+  const styles = useStyles();
+  const statusText = usePropertyStatusText(property.id);
+  return (
+    <Touchable onPress={onPress}>
+      <Card>
+        {property.coverPhoto ? (
+          <PhotoImage photo={property.coverPhoto} size="full" style={styles.cover} />
+        ) : (
+          <CabinIllustration scene={getCoverScene(property.id)} style={styles.cover} />
+        )}
+        <View style={styles.details}>
+          <View style={styles.labels}>
+            <Text variant="heading" numberOfLines={2}>
+              {property.name}
+            </Text>
+            {!!statusText && (
+              <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                {statusText}
+              </Text>
+            )}
+          </View>
+          <RoleBadge role={property.role} />
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+export function PropertyCardSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <Card>
+        <View style={styles.cover} />
+        <View style={styles.details}>
+          <View style={styles.labels}>
+            <View style={[styles.skeletonLine, styles.skeletonName]} />
+            <View style={[styles.skeletonLine, styles.skeletonStatus]} />
+          </View>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  cover: { width: '100%', aspectRatio: 1.9, backgroundColor: colors.surfaceRaised },
+  details: {
+    minHeight: 72,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  labels: { flex: 1 },
+  skeletonLine: { borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
+  skeletonName: { width: '40%', height: 16 },
+  skeletonStatus: { width: '60%', height: 10, marginTop: spacing.sm },
+}));
