@@ -10,6 +10,30 @@ textarea:focus {
   margin-inline: 12px !important;
 }
 
+/* react-native-web draws a switch as a track, a thumb and a transparent input. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    top: 2px;
+    left: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: #fff !important;
+  }
+
+  &:has(> input:checked) > div:nth-child(2) {
+    left: 22px;
+  }
+}
+
 dialog {
   --separator: 1px solid light-dark(#d1d1d6, #48484a);
 
