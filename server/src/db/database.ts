@@ -45,6 +45,6 @@ export function definePreparedQuery<T>(prepare: (db: Database) => T): (db: Datab
 }
 
 /** The synchronous equivalent of `db.$count`, for use inside transactions. */
-export function countRows(db: Database, table: SQLiteTable, condition: SQL | undefined): number {
+export function countRows(db: Database, table: SQLiteTable, condition?: SQL): number {
   return db.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
 }
