@@ -1,17 +1,22 @@
 import { queryOptions, type DataTag, type UseQueryOptions } from '@tanstack/react-query';
 import {
+  getAccount,
+  getAccountDeletionPreview,
   getCapabilities,
   getProperty,
+  getStay,
   listInvites,
   listMembers,
   listProperties,
   listStays,
+  type AccountDeletionPreview,
   type GetCapabilitiesResponse,
   type Invite,
   type Member,
   type Property,
   type PropertySummary,
   type Stay,
+  type User,
 } from './generated';
 
 type QueryKey = readonly (string | number)[];
@@ -37,6 +42,11 @@ export function getStaysKey(propertyId: string): QueryKey {
 }
 
 export const queries = {
+  account: (): ApiQuery<User> => defineQuery(['account'], () => getAccount()),
+
+  accountDeletionPreview: (): ApiQuery<AccountDeletionPreview> =>
+    defineQuery(['accountDeletionPreview'], () => getAccountDeletionPreview()),
+
   capabilities: (): ApiQuery<GetCapabilitiesResponse> =>
     defineQuery(['capabilities'], () => getCapabilities()),
 
@@ -53,6 +63,9 @@ export const queries = {
     defineQuery([...getPropertyKey(propertyId), 'invites'], () =>
       listInvites({ query: { propertyId } }),
     ),
+
+  stay: (propertyId: string, id: string): ApiQuery<Stay> =>
+    defineQuery([...getPropertyKey(propertyId), 'stay', id], () => getStay({ path: { id } })),
 
   /** The stays with a night in `year`. A stay across New Year is in both years. */
   stays: (id: string, year: number): ApiQuery<Stay[]> =>

@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ListRowProps extends AccessibilityProps {
-  title: string;
+  title: ReactNode;
   titleColor?: ColorName;
   subtitle?: string;
   /** The current setting, shown at the end of the row. */

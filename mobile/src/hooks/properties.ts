@@ -6,8 +6,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   createProperty,
+  deleteProperty,
+  removeMember,
   updateHouseInfo,
   updatePropertySettings,
   type CreatePropertyRequest,
@@ -17,6 +20,8 @@ import {
   type UpdatePropertySettingsRequest,
 } from '../api/generated';
 import { getPropertyKey, queries } from '../api/queries';
+import { useToast } from '../store/toast';
+import { useAppNavigation } from './useAppNavigation';
 
 type PropertyMutation<Body> = UseMutationResult<Property, Error, Body>;
 
@@ -69,4 +74,47 @@ export function useUpdatePropertySettings(
   id: string,
 ): PropertyMutation<UpdatePropertySettingsRequest> {
   return usePropertyMutation((body) => updatePropertySettings({ path: { id }, body }));
+}
+
+/** Returns a function that closes the property's screens and removes it from the cached list. */
+function useExitProperty(propertyId: string): () => void {
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+  return () => {
+    // The screens unmount first, so that none of them refetches the property and shows the 404.
+    navigation.popTo('PropertyList');
+    const { queryKey } = queries.properties();
+    queryClient.setQueryData(queryKey, (properties) =>
+      properties?.filter(({ id }) => id !== propertyId),
+    );
+    void queryClient.invalidateQueries({ queryKey });
+  };
+}
+
+/** The mutation's variable is the id of the user's own membership. */
+export function useLeaveProperty(property: Property): UseMutationResult<unknown, Error, string> {
+  const { t } = useTranslation();
+  const { showSuccess } = useToast();
+  const exitProperty = useExitProperty(property.id);
+  return useMutation({
+    mutationFn: (id) => removeMember({ path: { id }, query: { resetFeed: false } }),
+    onSuccess: () => {
+      exitProperty();
+      showSuccess(t('members.leave.done', { property: property.name }));
+    },
+  });
+}
+
+/** The mutation's variable is the property name that the user typed. */
+export function useDeleteProperty(id: string): UseMutationResult<unknown, Error, string> {
+  const { t } = useTranslation();
+  const { showSuccess } = useToast();
+  const exitProperty = useExitProperty(id);
+  return useMutation({
+    mutationFn: (confirmName) => deleteProperty({ path: { id }, query: { confirmName } }),
+    onSuccess: (_response, confirmName) => {
+      exitProperty();
+      showSuccess(t('settings.deleteProperty.done', { property: confirmName }));
+    },
+  });
 }

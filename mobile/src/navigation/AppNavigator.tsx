@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccountSync } from '../hooks/account';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { EditContactsScreen } from '../screens/house/EditContactsScreen';
 import { EditFactsScreen } from '../screens/house/EditFactsScreen';
@@ -34,6 +35,7 @@ const Stack = createNativeStackNavigator<AppRoutes>();
 export function AppNavigator(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  useAccountSync();
   return (
     <Stack.Navigator screenOptions={getPageOptions(colors)}>
       <Stack.Screen
@@ -76,7 +78,7 @@ export function AppNavigator(): ReactElement {
           component={RedeemInviteScreen}
           options={{ title: t('properties.redeem.title') }}
         />
-        <Stack.Screen name="NewStay" component={NewStayScreen} />
+        <Stack.Screen name="NewStay" component={NewStayScreen} options={{ title: t('stays.newTitle') }} />
         <Stack.Screen
           name="EditStay"
           component={EditStayScreen}

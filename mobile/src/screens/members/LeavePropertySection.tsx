@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Property } from '../../api/generated';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { RequestError } from '../../components/RequestError';
+import { Section } from '../../components/Section';
+import { Spinner } from '../../components/Spinner';
+import { useMembersQuery } from '../../hooks/members';
+import { useLeaveProperty } from '../../hooks/properties';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useCurrentUser } from '../../store/session';
+import { isOnlyOwner } from './isOnlyOwner';
+
+export function LeavePropertySection({ property }: { property: Property }): ReactElement | null {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+  const requestConfirmation = useConfirmation();
+  const leave = useLeaveProperty(property);
+  const members = useMembersQuery(property.id).data ?? [];
+  const membership = members.find(({ userId }) => userId === user.id);
+  if (!membership) return null;
+
+  async function leaveProperty(membershipId: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('members.leave.title', { property: property.name }),
+      message: t('members.leave.message'),
+      confirmLabel: t('members.leave.confirm'),
+      destructive: true,
+    });
+    if (isConfirmed) leave.mutate(membershipId);
+  }
+
+  const isBlocked = isOnlyOwner(membership, members);
+  return (
+    <Section hint={isBlocked ? t('members.onlyOwner') : undefined}>
+      <RequestError error={leave.error} onRetry={() => leave.mutate(membership.id)} />
+      <Card>
+        <ListRow
+          title={t('members.leave.action')}
+          titleColor="danger"
+          trailing={leave.isPending && <Spinner />}
+          disabled={!isOnline || isBlocked || leave.isPending}
+          onPress={() => leaveProperty(membership.id)}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Property } from '../../api/generated';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { QueryFallback } from '../../components/QueryFallback';
+import { RequestError } from '../../components/RequestError';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useDeleteProperty, usePropertyQuery } from '../../hooks/properties';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { AppScreenProps } from '../../navigation/routes';
+import { ElevationContext } from '../../store/palette';
+
+export function DeletePropertyScreen({ route }: AppScreenProps<'DeleteProperty'>): ReactElement {
+  const propertyQuery = usePropertyQuery(route.params.propertyId);
+  return (
+    <ElevationContext value>
+      <Screen>
+        {propertyQuery.data ? (
+          <DeletePropertyForm property={propertyQuery.data} />
+        ) : (
+          <QueryFallback query={propertyQuery} />
+        )}
+      </Screen>
+    </ElevationContext>
+  );
+}
+
+function DeletePropertyForm({ property }: { property: Property }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [typedName, setTypedName] = useState('');
+  const deletion = useDeleteProperty(property.id);
+  const confirmName = typedName.trim();
+  const deleteProperty = (): void => deletion.mutate(confirmName);
+
+  return (
+    <>
+      <Banner icon="warning-outline" tone="danger">
+        {t('settings.deleteProperty.message')}
+      </Banner>
+      <Section>
+        <Text selectable>
+          {t('settings.deleteProperty.instruction', { property: property.name })}
+        </Text>
+        <Card>
+          <TextField
+            label={t('settings.property.name')}
+            value={typedName}
+            onChangeText={setTypedName}
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        </Card>
+      </Section>
+      <RequestError error={deletion.error} onRetry={deleteProperty} />
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        label={t('settings.deleteProperty.confirm')}
+        loading={deletion.isPending}
+        disabled={!isOnline || confirmName !== property.name}
+        onPress={deleteProperty}
+      />
+    </>
+  );
+}

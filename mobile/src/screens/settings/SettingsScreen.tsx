@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import type { AppScreenProps } from '../../navigation/routes';
+import { useCurrentUser } from '../../store/session';
+import { spacing } from '../../theme';
+import { AccountSection } from './AccountSection';
+import { PropertySection } from './PropertySection';
+
+export function SettingsScreen({ navigation, route }: AppScreenProps<'Settings'>): ReactElement {
+  const user = useCurrentUser();
+  return (
+    <Screen>
+      <Card style={styles.profile}>
+        <ListRow
+          title={user.displayName}
+          subtitle={user.email}
+          leading={<Avatar name={user.displayName} colorIndex={0} size={44} />}
+          chevron
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </Card>
+      {route.params && <PropertySection propertyId={route.params.propertyId} />}
+      <AccountSection />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ profile: { paddingVertical: spacing.xs } });
