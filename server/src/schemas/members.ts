@@ -23,7 +23,7 @@ const removeMemberQuerySchema = z.object({
     .stringbool()
     .default(true)
     .meta({
-      description: 'Also reset the feed link. Defaults to true.',
+      description: 'Also reset the feed link. Defaults to true; leaving never resets it.',
       override: { type: 'boolean' },
     }),
 });

@@ -16,6 +16,10 @@ export function listPhotos(db: Database, propertyId: string): Photo[] {
   return getPhotosQuery(db).all({ propertyId }).map(toPhoto);
 }
 
+export function findPhotoRow(db: Database, id: string): PhotoRow | undefined {
+  return db.select().from(photos).where(eq(photos.id, id)).get();
+}
+
 export function findCoverPhoto(db: Database, propertyId: string): Photo | null {
   const firstPhoto = getPhotosQuery(db).get({ propertyId });
   return firstPhoto ? toPhoto(firstPhoto) : null;

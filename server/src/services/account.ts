@@ -1,0 +1,77 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { AppContext } from '../context.js';
+import { runInTransaction, type Database } from '../db/database.js';
+import { users, type UserRow } from '../db/schema/accounts.js';
+import { invites, memberships } from '../db/schema/members.js';
+import { properties } from '../db/schema/properties.js';
+import { stays } from '../db/schema/stays.js';
+import { ApiError, requireFound } from '../lib/apiError.js';
+import type { AccountDeletionPreview, UpdateAccountRequest } from '../schemas/account.js';
+import { countMembers } from './memberQueries.js';
+import { leaveProperty } from './members.js';
+import { listRefreshTokens, revokeRefreshTokens } from './oauth/revocation.js';
+import { isLastOwner } from './ownership.js';
+import { enqueuePhotoFileRemoval } from './properties.js';
+
+export function updateAccount(db: Database, user: UserRow, changes: UpdateAccountRequest): UserRow {
+  if (Object.keys(changes).length === 0) return user;
+  return requireFound(db.update(users).set(changes).where(eq(users.id, user.id)).returning().get());
+}
+
+export function getAccountDeletionPreview(db: Database, userId: string): AccountDeletionPreview {
+  const rows = db
+    .select({ property: { id: properties.id, name: properties.name }, membership: memberships })
+    .from(memberships)
+    .innerJoin(properties, eq(properties.id, memberships.propertyId))
+    .where(eq(memberships.userId, userId))
+    .orderBy(properties.name)
+    .all();
+
+  const preview: AccountDeletionPreview = { deletedProperties: [], blockingProperties: [] };
+  for (const { property, membership } of rows) {
+    if (countMembers(db, property.id) === 1) preview.deletedProperties.push(property);
+    else if (isLastOwner(db, membership)) preview.blockingProperties.push(property);
+  }
+  return preview;
+}
+
+export function deleteAccount(context: AppContext, user: UserRow): void {
+  const { db } = context;
+  const refreshTokens = listRefreshTokens(db, user.id);
+  const deletedPropertyIds = runInTransaction(db, () => {
+    const propertyIds = leaveAllProperties(db, user.id);
+    anonymizeStays(context, user.id);
+    db.delete(invites)
+      .where(and(eq(invites.email, user.email), ne(invites.status, 'pending')))
+      .run();
+    // Sessions, device tokens and provider identities are deleted by cascade.
+    db.delete(users).where(eq(users.id, user.id)).run();
+    return propertyIds;
+  });
+
+  for (const propertyId of deletedPropertyIds) enqueuePhotoFileRemoval(context, propertyId);
+  revokeRefreshTokens(context, refreshTokens);
+}
+
+/** Deletes the properties that have no other member, and returns their ids. */
+function leaveAllProperties(db: Database, userId: string): string[] {
+  const { deletedProperties, blockingProperties } = getAccountDeletionPreview(db, userId);
+  if (blockingProperties.length > 0) {
+    const message = 'The user is the only owner of a property that has other members';
+    throw new ApiError('account_deletion_blocked', message, { blockingProperties });
+  }
+
+  for (const { id } of deletedProperties) db.delete(properties).where(eq(properties.id, id)).run();
+  const remainingMemberships = db.select().from(memberships).where(eq(memberships.userId, userId));
+  for (const membership of remainingMemberships.all()) leaveProperty(db, membership);
+  return deletedProperties.map(({ id }) => id);
+}
+
+function anonymizeStays({ db, clock }: AppContext, userId: string): void {
+  // The new version keeps an edit form that is still open from writing the address back.
+  const version = sql`${stays.version} + 1`;
+  db.update(stays)
+    .set({ guestEmail: null, guestUserId: null, version, updatedAt: clock.now() })
+    .where(eq(stays.guestUserId, userId))
+    .run();
+}
