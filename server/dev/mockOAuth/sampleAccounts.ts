@@ -5,13 +5,13 @@ export const SAMPLE_ACCOUNTS: MockAccounts = {
     {
       subject: 'apple-maja',
       firstName: 'Maja',
-      lastName: 'Lind',
+      lastName: 'Lund',
       email: 'maja@example.com',
-      description: 'New user who shares her address',
+      description: 'Member of the sample property: links her account',
     },
     {
-      subject: 'apple-jonas',
-      firstName: 'Jonas',
+      subject: 'apple-erik',
+      firstName: 'Erik',
       lastName: 'Holm',
       email: 'k7xq2m9v4t@privaterelay.appleid.com',
       description: 'New user with Hide My Email',

@@ -16,6 +16,7 @@ import { calculateCodeChallenge } from '../../lib/pkce.js';
 import { generateToken, hashToken } from '../../lib/tokens.js';
 import { emailSchema } from '../../schemas/common.js';
 import type { ExchangeOAuthCodeRequest, OAuthExchangeResult } from '../../schemas/oauth.js';
+import { completeSignIn } from '../signIn.js';
 import { createPendingSignIn } from './emailVerification.js';
 import { linkIdentityAndSignIn, saveIdentity } from './identities.js';
 
