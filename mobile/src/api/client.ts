@@ -20,7 +20,7 @@ export function getAuthorizationHeaders(): Record<string, string> {
 }
 
 export function getApiUrl(path: string): string {
-  return client.instance.getUri({ url: path });
+  return client.instance.getUri({ baseURL: client.getConfig().baseURL, url: path });
 }
 
 /** Calls `handler` when the server rejects the current session token. Returns the unsubscriber. */

@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { getAuthorizationHeaders, REQUEST_TIMEOUT_MS } from './client';
+import { getApiUrl, getAuthorizationHeaders, REQUEST_TIMEOUT_MS } from './client';
 import type { CommitImportResponse, PreviewImportResponse, UploadPhotoResponse } from './generated';
 import { client } from './generated/client.gen';
 
@@ -24,7 +24,7 @@ export async function postFormData<Path extends keyof UploadResponses>(
     setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   let timer = startTimer();
   try {
-    const response = await client.instance.post<UploadResponses[Path]>(path, formData, {
+    const response = await client.instance.post<UploadResponses[Path]>(getApiUrl(path), formData, {
       headers: getAuthorizationHeaders(),
       timeout: 0,
       signal: controller.signal,

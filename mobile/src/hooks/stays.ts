@@ -1,7 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Stay } from '../api/generated';
 import { queries } from '../api/queries';
+import { findCachedStay } from '../api/stayCache';
 import { getYear } from '../lib/dates';
 
 export function useStaysQuery(propertyId: string, year: number): UseQueryResult<Stay[]> {
@@ -21,4 +22,33 @@ export function useUpcomingStays(propertyId: string, today: string): Stay[] | un
       ],
     [currentYearStays, nextYearStays, today, year],
   );
+}
+
+/** The stays of `year` and the years on either side, so that a month swipe never waits. */
+export function useStaysAroundYear(propertyId: string, year: number): Stay[] {
+  return useQueries({
+    queries: [year - 1, year, year + 1].map((queryYear) => queries.stays(propertyId, queryYear)),
+    combine: mergeStays,
+  });
+}
+
+function mergeStays(results: UseQueryResult<Stay[]>[]): Stay[] {
+  const stays = results.flatMap((result) => result.data ?? []);
+  return [...new Map(stays.map((stay) => [stay.id, stay])).values()];
+}
+
+interface StayResult {
+  stay: Stay | undefined;
+  query: UseQueryResult<Stay>;
+}
+
+/** Reloads one stay. The copy in the cached year lists stands in until that succeeds. */
+export function useStay(propertyId: string, stayId: string): StayResult {
+  const queryClient = useQueryClient();
+  const query = useQuery({ ...queries.stay(propertyId, stayId), refetchOnMount: 'always' });
+  const reloadedStay = query.isSuccess && query.isFetchedAfterMount ? query.data : undefined;
+  return {
+    stay: reloadedStay ?? findCachedStay(queryClient, propertyId, stayId) ?? query.data,
+    query,
+  };
 }

@@ -34,3 +34,11 @@ export function getYear(dateOrMonth: string): number {
 export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
+
+export function containsNight({ startDate, endDate }: DateRange, date: string): boolean {
+  return startDate <= date && date < endDate;
+}
+
+export function areOverlapping(first: DateRange, second: DateRange): boolean {
+  return first.startDate < second.endDate && second.startDate < first.endDate;
+}

@@ -78,7 +78,11 @@ export function AppNavigator(): ReactElement {
           component={RedeemInviteScreen}
           options={{ title: t('properties.redeem.title') }}
         />
-        <Stack.Screen name="NewStay" component={NewStayScreen} options={{ title: t('stays.newTitle') }} />
+        <Stack.Screen
+          name="NewStay"
+          component={NewStayScreen}
+          options={{ title: t('stays.newTitle') }}
+        />
         <Stack.Screen
           name="EditStay"
           component={EditStayScreen}

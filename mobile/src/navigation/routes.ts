@@ -1,5 +1,4 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { StayKind } from '../api/generated';
 import type { DateRange } from '../lib/dates';
 
 export type HouseTextField = 'description' | 'checkInNotes' | 'checkOutNotes' | 'houseRules';
@@ -12,9 +11,8 @@ export type AppRoutes = {
   Setup: undefined;
   /** `month` (`YYYY-MM`) moves the grid there, and `stayId` opens Stay detail. */
   Calendar: PropertyParams & { month?: string; stayId?: string };
-  NewStay: PropertyParams & DateRange & { kind: StayKind };
-  /** `year` selects the cached list that holds the stay. */
-  EditStay: PropertyParams & { stayId: string; year: number };
+  NewStay: PropertyParams & DateRange;
+  EditStay: PropertyParams & { stayId: string };
   Year: PropertyParams & { year: number };
   Rotation: PropertyParams;
   HouseInfo: PropertyParams;

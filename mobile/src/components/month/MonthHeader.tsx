@@ -1,0 +1,73 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFormatter } from '../../hooks/useFormatter';
+import { capitalizeText } from '../../i18n/formatter';
+import { getYear } from '../../lib/dates';
+import { shiftMonth } from '../../lib/months';
+import { fonts, spacing } from '../../theme';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { MAX_GRID_FONT_SCALE } from './gridMetrics';
+
+/** Below this width, "September 2027" does not fit beside the buttons at the title's full size. */
+const COMPACT_WIDTH = 390;
+
+interface MonthHeaderProps extends PropsWithChildren {
+  month: string;
+  onMonthChange: (month: string) => void;
+}
+
+export function MonthHeader({ month, onMonthChange, children }: MonthHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const sizeStyle = useWindowDimensions().width < COMPACT_WIDTH && styles.compactTitle;
+  return (
+    <View style={styles.header}>
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        style={[styles.title, sizeStyle]}
+      >
+        {capitalizeText(formatDate(month, 'month'))}{' '}
+        <Text
+          variant="title"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          style={[styles.year, sizeStyle]}
+        >
+          {getYear(month)}
+        </Text>
+      </Text>
+      {children}
+      <IconButton
+        icon="chevron-back"
+        color="accent"
+        label={t('calendar.previousMonth')}
+        onPress={() => onMonthChange(shiftMonth(month, -1))}
+      />
+      <IconButton
+        icon="chevron-forward"
+        color="accent"
+        label={t('calendar.nextMonth')}
+        onPress={() => onMonthChange(shiftMonth(month, 1))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  title: { flex: 1 },
+  compactTitle: { fontSize: 24 },
+  year: { fontFamily: fonts.medium },
+});

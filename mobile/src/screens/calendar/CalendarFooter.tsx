@@ -1,0 +1,50 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { getDeviceDate, getMonth } from '../../lib/dates';
+import { spacing } from '../../theme';
+import { PillButton } from './Pill';
+
+/** The space that the floating pills need above the bottom inset. */
+export const FOOTER_HEIGHT = 72;
+
+interface CalendarFooterProps {
+  propertyId: string;
+  onMonthChange: (month: string) => void;
+}
+
+export const CalendarFooter = memo(function CalendarFooter({
+  propertyId,
+  onMonthChange,
+}: CalendarFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { bottom: Math.max(insets.bottom, spacing.sm) + spacing.xs }]}>
+      <PillButton
+        label={t('calendar.today')}
+        onPress={() => onMonthChange(getMonth(getDeviceDate()))}
+      />
+      <PillButton
+        icon="home-outline"
+        label={t('calendar.houseInfo')}
+        onPress={() => navigation.navigate('HouseInfo', { propertyId })}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  footer: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,78 @@
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WEEK_HEIGHT } from '../../components/month/gridMetrics';
+import { PullToRefresh } from '../../components/PullToRefresh';
+import { getMonth } from '../../lib/dates';
+import { getMonthWeeks } from '../../lib/monthLayout';
+import { spacing } from '../../theme';
+import { FOOTER_HEIGHT } from './CalendarFooter';
+
+interface CalendarScrollViewProps extends PropsWithChildren {
+  /** The month, above `children`. */
+  calendar: ReactNode;
+  /** Null while the sheet is closed. */
+  tappedDate: string | null;
+  sheetHeight: number;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** Makes room for the open sheet, and scrolls the tapped week out from under it. */
+export function CalendarScrollView({
+  calendar,
+  tappedDate,
+  sheetHeight,
+  onRefresh,
+  children,
+}: CalendarScrollViewProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const metricsRef = useRef({ viewportHeight: 0, calendarHeight: 0, scrollOffset: 0 });
+  const coveredHeight = tappedDate ? sheetHeight + spacing.xl : insets.bottom + FOOTER_HEIGHT;
+
+  useEffect(() => {
+    if (!tappedDate) return;
+    const { viewportHeight, calendarHeight, scrollOffset } = metricsRef.current;
+    const laterWeeks = getMonthWeeks(getMonth(tappedDate)).filter(
+      (week) => week.startDate > tappedDate,
+    );
+    const weekBottom = calendarHeight - laterWeeks.length * WEEK_HEIGHT;
+    const minOffset = weekBottom - (viewportHeight - coveredHeight);
+    if (scrollOffset < minOffset) scrollViewRef.current?.scrollTo({ y: minOffset });
+  }, [tappedDate, coveredHeight]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingBottom: coveredHeight }}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      scrollEventThrottle={100}
+      onScroll={(event) => {
+        metricsRef.current.scrollOffset = event.nativeEvent.contentOffset.y;
+      }}
+      onLayout={(event) => {
+        metricsRef.current.viewportHeight = event.nativeEvent.layout.height;
+      }}
+    >
+      <View
+        onLayout={(event) => {
+          metricsRef.current.calendarHeight = event.nativeEvent.layout.height;
+        }}
+      >
+        {calendar}
+      </View>
+      <View style={styles.details}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

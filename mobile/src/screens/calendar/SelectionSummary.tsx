@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Stay } from '../../api/generated';
+import { RowGroup } from '../../components/RowGroup';
+import { SheetHeader } from '../../components/SheetHeader';
+import { useFormatter } from '../../hooks/useFormatter';
+import { capitalizeText, type Formatter } from '../../i18n/formatter';
+import { areOverlapping, containsNight, countNights, getMonth } from '../../lib/dates';
+import { getLastTappedDate, getSelectedRange, type Selection } from '../../lib/selection';
+import { StayRow } from '../stays/StayRow';
+
+interface SelectionSummaryProps {
+  selection: Selection;
+  stays: Stay[];
+  onStayPress: (stay: Stay) => void;
+  onClose: () => void;
+}
+
+/** The selected nights, with a link to the stay in their way or on the tapped day. */
+export function SelectionSummary({
+  selection,
+  stays,
+  onStayPress,
+  onClose,
+}: SelectionSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const range = getSelectedRange(selection);
+  const linkedStay =
+    stays.find((stay) => areOverlapping(stay, range)) ??
+    stays.find((stay) => containsNight(stay, getLastTappedDate(selection)));
+  const subtitle = selection.endDate
+    ? t('calendar.selection.leaving', {
+        count: countNights(range),
+        weekday: formatter.formatDate(selection.endDate, 'weekday'),
+      })
+    : t('calendar.selection.tapDeparture');
+
+  return (
+    <>
+      <SheetHeader
+        title={capitalizeText(formatSelection(selection, formatter))}
+        subtitle={subtitle}
+        onClose={onClose}
+      />
+      {linkedStay && (
+        <RowGroup>
+          <StayRow stay={linkedStay} onPress={onStayPress} />
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+function formatSelection({ startDate, endDate }: Selection, { formatDate }: Formatter): string {
+  if (!endDate) return formatDate(startDate, 'weekdayDayLongMonth');
+  return getMonth(startDate) === getMonth(endDate)
+    ? `${formatDate(startDate, 'weekdayDay')} – ${formatDate(endDate, 'weekdayDayLongMonth')}`
+    : `${formatDate(startDate, 'weekdayDayMonth')} – ${formatDate(endDate, 'weekdayDayMonth')}`;
+}

@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Property, Stay } from '../../api/generated';
+import { IconDisc } from '../../components/IconDisc';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { useUpcomingStays } from '../../hooks/stays';
+import { useToday } from '../../hooks/useToday';
+import { StayRow } from '../stays/StayRow';
+
+const MAX_ROW_COUNT = 3;
+
+interface UpcomingStaysProps {
+  property: Property;
+  onStayPress: (stay: Stay) => void;
+}
+
+/** "Now and next": who is at the property and who comes after them. */
+export const UpcomingStays = memo(function UpcomingStays({
+  property,
+  onStayPress,
+}: UpcomingStaysProps): ReactElement | null {
+  const { t } = useTranslation();
+  const stays = useUpcomingStays(property.id, useToday());
+  if (!stays) return null;
+
+  const bookings = stays.filter((stay) => stay.kind === 'booked').slice(0, MAX_ROW_COUNT);
+  const canEdit = property.permissions.includes('editStays');
+  return (
+    <Section title={t('calendar.upcoming.title')}>
+      <RowGroup>
+        {bookings.map((stay) => (
+          <StayRow key={stay.id} stay={stay} onPress={onStayPress} />
+        ))}
+        {bookings.length === 0 && (
+          <ListRow
+            leading={<IconDisc icon="bed-outline" />}
+            title={t('calendar.upcoming.emptyTitle')}
+            subtitle={t(
+              canEdit ? 'calendar.upcoming.emptyHint' : 'calendar.upcoming.emptyViewerHint',
+            )}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+});

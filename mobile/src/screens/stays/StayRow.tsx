@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Stay } from '../../api/generated';
+import { Badge } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import { containsNight, countNights } from '../../lib/dates';
+import { isOwnerWeek } from '../../lib/stayGuest';
+import { getCalendarLabel } from '../../lib/stayLabels';
+import { useCurrentUser } from '../../store/session';
+import { StayAvatar } from './StayAvatar';
+import { useGuestMember } from './useGuestMember';
+
+interface StayRowProps {
+  stay: Stay;
+  onPress?: (stay: Stay) => void;
+}
+
+export function StayRow({ stay, onPress }: StayRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatter();
+  const today = useToday();
+  const guest = useGuestMember(stay);
+  const isOwnStay = stay.guestUserId === useCurrentUser().id;
+  const isInProgress = stay.kind === 'booked' && containsNight(stay, today);
+  const length = isOwnerWeek(stay, guest)
+    ? t('stays.ownerWeek')
+    : t('common.nightCount', { count: countNights(stay) });
+  const badge = isInProgress ? (
+    <Badge label={t('stays.hereNow')} tone="success" />
+  ) : (
+    isOwnStay && <Badge label={t('stays.yourStay')} />
+  );
+
+  return (
+    <ListRow
+      leading={<StayAvatar stay={stay} guest={guest} />}
+      title={getCalendarLabel(stay, t)}
+      subtitle={`${formatDateRange(stay)} · ${length}`}
+      trailing={badge}
+      chevron={!!onPress && !badge}
+      onPress={onPress && (() => onPress(stay))}
+    />
+  );
+}
