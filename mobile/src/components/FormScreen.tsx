@@ -5,9 +5,9 @@ import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { ElevationContext } from '../store/palette';
 import { HeaderButton } from './HeaderButton';
-import { Screen } from './Screen';
+import { Screen, type ScreenProps } from './Screen';
 
-interface FormScreenProps extends PropsWithChildren {
+interface FormScreenProps extends PropsWithChildren, Pick<ScreenProps, 'scrollViewRef'> {
   onSave: () => void;
   saveLabel?: string;
   /** Leaving asks for confirmation while this is true. */
@@ -24,6 +24,7 @@ export function FormScreen({
   isDirty,
   isSaving,
   isSaved,
+  scrollViewRef,
   children,
 }: FormScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ export function FormScreen({
 
   return (
     <ElevationContext value>
-      <Screen>{children}</Screen>
+      <Screen scrollViewRef={scrollViewRef}>{children}</Screen>
     </ElevationContext>
   );
 }

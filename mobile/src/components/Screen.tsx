@@ -1,20 +1,25 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../theme';
 import { OfflineBanner } from './OfflineBanner';
 import { PullToRefresh } from './PullToRefresh';
 
-interface ScreenProps extends PropsWithChildren {
+export interface ScreenProps extends PropsWithChildren {
   onRefresh?: () => Promise<unknown>;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** The scrolling body of a screen that has a navigation header. */
-export function Screen({ onRefresh, children }: ScreenProps): ReactElement {
+export function Screen({ onRefresh, scrollViewRef, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       bottomOffset={spacing.xxl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import type { Property } from '../../api/generated';
+import { useHouseSectionEditor } from '../../hooks/useHouseSectionEditor';
+import type { AppScreenProps } from '../../navigation/routes';
+import { FactsFields } from './FactsFields';
+import { selectFacts, useFactsForm } from './factsForm';
+import { PropertyLoader } from './PropertyLoader';
+import { SectionForm } from './SectionForm';
+
+export function EditFactsScreen({ route }: AppScreenProps<'EditFacts'>): ReactElement {
+  return (
+    <PropertyLoader propertyId={route.params.propertyId}>
+      {(property) => <EditFactsForm property={property} />}
+    </PropertyLoader>
+  );
+}
+
+function EditFactsForm({ property }: { property: Property }): ReactElement {
+  const form = useFactsForm(property);
+  const editor = useHouseSectionEditor(property, selectFacts);
+  return (
+    <SectionForm name="facts" form={form} editor={editor}>
+      <FactsFields form={form} />
+    </SectionForm>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import type { Property } from '../../api/generated';
+import { QueryFallback } from '../../components/QueryFallback';
+import { Screen } from '../../components/Screen';
+import { usePropertyQuery } from '../../hooks/properties';
+
+interface PropertyLoaderProps {
+  propertyId: string;
+  children: (property: Property) => ReactElement;
+}
+
+/** Delays a form until the property that supplies its default values has loaded. */
+export function PropertyLoader({ propertyId, children }: PropertyLoaderProps): ReactElement {
+  const propertyQuery = usePropertyQuery(propertyId);
+  if (propertyQuery.data) return children(propertyQuery.data);
+  return (
+    <Screen>
+      <QueryFallback query={propertyQuery} />
+    </Screen>
+  );
+}
