@@ -11,7 +11,7 @@ const rotationSkipReasonSchema = z
 // Strict, so that requests and responses share one OpenAPI component.
 export const rotationWeekSchema = z
   .strictObject({
-    isoWeek: z.int32(),
+    isoWeek: z.int32().describe('The ISO week that holds most of the seven nights.'),
     startDate: dateSchema,
     endDate: dateSchema,
     userId: idSchema.nullable().describe('Null if the week is skipped.'),
@@ -25,7 +25,8 @@ const rotationSchema = z.object({ weeks: z.array(rotationWeekSchema) }).meta({ i
 const previewRotationRequestSchema = z
   .object({
     propertyId: idSchema,
-    startDate: dateSchema,
+    // The last week must end in a four-digit year.
+    startDate: dateSchema.refine((date) => date < '9999-01-01', 'Must be before 9999-01-01'),
     weekCount: z.int32().min(1).max(LIMITS.rotationWeekCount),
     userIds: z
       .array(idSchema)

@@ -1,0 +1,110 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { LIMITS } from '../../limits.js';
+import {
+  convertToZone,
+  getStartOfDay,
+  parseCalendarTime,
+  UTC,
+  type CalendarTime,
+  type TimeZoneResolver,
+} from './calendarTime.js';
+import {
+  parseContentLine,
+  readContentLine,
+  type Component,
+  type ContentLine,
+} from './contentLines.js';
+import { parsePeriod, type DatedEvent, type EventPeriod } from './eventPeriod.js';
+
+/**
+ * Returns the day, in the zone of the series, that identifies the occurrence at `time`. Exporters
+ * mix dates, UTC and zoned times here, and a series has at most one occurrence a day.
+ */
+function getOccurrenceDay(time: CalendarTime, { period: { start } }: DatedEvent): number {
+  if (start.isDate && time.zone === UTC) return roundToDay(time.wallMs);
+  return getStartOfDay(start.isDate || time.isDate ? time.wallMs : convertToZone(time, start.zone));
+}
+
+/** In an all-day series, a UTC time is the author's local midnight. */
+function roundToDay(wallMs: number): number {
+  return getStartOfDay(wallMs + millisecondsInDay / 2 - 1);
+}
+
+/** Returns the day of the occurrence that `override` replaces, or null if it is unreadable. */
+export function readOverriddenDay(override: Component, series: DatedEvent): number | null {
+  const line = readContentLine(override, 'RECURRENCE-ID');
+  return line && parseOccurrenceDay(line, series);
+}
+
+export function readExcludedDays(series: DatedEvent): number[] | null {
+  return readDateList(series.event, 'EXDATE', (line) => parseOccurrenceDay(line, series));
+}
+
+export function readAddedPeriods(series: DatedEvent): EventPeriod[] | null {
+  return readDateList(series.event, 'RDATE', (line) => parseAddedPeriod(line, series));
+}
+
+/** Returns the latest wall-clock start that an UNTIL value allows, or null if it is unreadable. */
+export function parseUntil(value: string, series: DatedEvent): number | null {
+  const { start } = series.period;
+  const until = parseCalendarTime({ value, parameters: {} }, createSeriesZoneResolver(series));
+  if (!until) return null;
+  if (until.isDate) return until.wallMs + millisecondsInDay - 1;
+  if (!start.isDate || until.zone !== UTC) return convertToZone(until, start.zone);
+  // 23:59 local time, which excludes the next day, has minute 59 or 29 in UTC.
+  const isJustBeforeMidnight = new Date(until.wallMs).getUTCMinutes() % 30 === 29;
+  return roundToDay(until.wallMs) - (isJustBeforeMidnight ? 1 : 0);
+}
+
+export function movePeriod({ start, duration }: EventPeriod, wallMs: number): EventPeriod {
+  return { start: { ...start, wallMs }, duration };
+}
+
+/** A floating time that refers to a series is in the zone of that series. */
+function createSeriesZoneResolver({ period, resolveZone }: DatedEvent): TimeZoneResolver {
+  return (tzid) => (tzid === undefined ? period.start.zone : resolveZone(tzid));
+}
+
+function parseOccurrenceDay(line: ContentLine, series: DatedEvent): number | null {
+  const time = parseCalendarTime(line, createSeriesZoneResolver(series));
+  return time && getOccurrenceDay(time, series);
+}
+
+/** An RDATE value is a date, a date-time, `start/end` or `start/duration`. */
+function parseAddedPeriod(
+  { value, parameters }: ContentLine,
+  series: DatedEvent,
+): EventPeriod | null {
+  const [start, suffix = null] = value.split('/').map((part) => ({ value: part, parameters }));
+  const [end, duration] = /P/i.test(suffix?.value ?? '') ? [null, suffix] : [suffix, null];
+  const added = start && parsePeriod({ start, end, duration }, createSeriesZoneResolver(series));
+  if (!added) return null;
+
+  const { period } = series;
+  if (added.duration || !(added.start.isDate || period.start.isDate)) {
+    const wallMs = convertToZone(added.start, period.start.zone);
+    return movePeriod({ ...period, duration: added.duration ?? period.duration }, wallMs);
+  }
+  const timeOfDay = period.start.wallMs - getStartOfDay(period.start.wallMs);
+  return movePeriod(period, getOccurrenceDay(added.start, series) + timeOfDay);
+}
+
+/** Returns null if a value is unreadable or there are more than a file can have events. */
+function readDateList<Value>(
+  event: Component,
+  name: string,
+  parseValue: (line: ContentLine) => Value | null,
+): Value[] | null {
+  const values: Value[] = [];
+  for (const line of event.get(name) ?? []) {
+    // Google writes an empty list as a line without a value.
+    if (line.endsWith(':')) continue;
+    const { value: list, parameters } = parseContentLine(line.replace(/,$/, ''));
+    for (const item of list.split(',')) {
+      const value = parseValue({ value: item.trim(), parameters });
+      if (value === null || values.length === LIMITS.importEventCount) return null;
+      values.push(value);
+    }
+  }
+  return values;
+}

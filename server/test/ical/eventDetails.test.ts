@@ -1,0 +1,55 @@
+import { describe, expect, it } from 'vitest';
+import { buildCalendar, buildEvent, parseTestCalendar } from '../support/calendarFiles.js';
+
+async function parseDetails(...lines: string[]) {
+  const [event] = await parseTestCalendar(buildCalendar(buildEvent('DTSTART:20270501', ...lines)));
+  return event?.details;
+}
+
+describe('title and note', () => {
+  it.each([
+    ['escapes', String.raw`SUMMARY:Ole\, Kari\; C:\\new`, String.raw`Ole, Kari; C:\new`],
+    ['a line break', String.raw`SUMMARY:Ole\nKari\n`, 'Ole Kari'],
+    ['a colon in a parameter', 'SUMMARY;ALTREP="cid:a;b";LANGUAGE=nb:Ole', 'Ole'],
+    ['an unknown VALUE type', String.raw`SUMMARY;VALUE="x^n":Ole\, Kari`, 'Ole, Kari'],
+    ['only spaces', 'SUMMARY:  ', null],
+  ])('reads a SUMMARY with %s', async (_description, line, title) => {
+    expect(await parseDetails(line)).toMatchObject({ title });
+  });
+
+  it('keeps line breaks in a note and removes other control characters', async () => {
+    expect(await parseDetails('DESCRIPTION:One\\NT\u0000wo')).toMatchObject({ note: 'One\nTwo' });
+  });
+
+  it.each([
+    [200, false],
+    [201, true],
+  ])('limits a title of %i characters to 200', async (length, titleTruncated) => {
+    const details = await parseDetails(`SUMMARY:${'a'.repeat(length)}`);
+    expect(details).toMatchObject({ title: 'a'.repeat(200), titleTruncated });
+  });
+
+  it.each([
+    [2000, false],
+    [2001, true],
+  ])('limits a note of %i characters to 2,000', async (length, noteTruncated) => {
+    const details = await parseDetails(`DESCRIPTION:${'a'.repeat(length)}`);
+    expect(details).toMatchObject({ note: 'a'.repeat(2000), noteTruncated });
+  });
+
+  it('counts a surrogate pair as one character', async () => {
+    const details = await parseDetails(`SUMMARY:${'a'.repeat(199)}🏔🏔`);
+    expect(details).toMatchObject({ title: `${'a'.repeat(199)}🏔`, titleTruncated: true });
+  });
+});
+
+describe('attendees', () => {
+  it('skips attendees without a valid address', async () => {
+    const details = await parseDetails(
+      'ATTENDEE;CN=Ole:invalid:nomail',
+      'ATTENDEE;CN="Unclosed:mailto:ole@example.com',
+      'ATTENDEE;CN="Dahl; Kari":mailto:kari@example.com',
+    );
+    expect(details?.attendeeEmails).toEqual(['kari@example.com']);
+  });
+});
