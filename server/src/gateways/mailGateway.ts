@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 
 export interface MailContent {
@@ -13,21 +14,28 @@ export interface MailGateway {
   sendMail(recipientEmail: string, content: MailContent): Promise<void>;
 }
 
-// Requests wait for delivery, so a stalled SMTP step must fail before the app's 15 s timeout.
-const SMTP_TIMEOUTS = {
-  dnsTimeout: 2_000,
-  connectionTimeout: 3_000,
-  greetingTimeout: 3_000,
-  socketTimeout: 5_000,
-};
+interface SmtpOptions {
+  smtpUrl: string;
+  mailFrom: string;
+  timeoutMs?: number;
+}
 
-export function createSmtpMailGateway(options: { smtpUrl: string; mailFrom: string }): MailGateway {
-  const transport = createTransport({ url: options.smtpUrl, ...SMTP_TIMEOUTS });
+// Requests wait for delivery, so it must fail well before the app's 15 s timeout.
+const DEFAULT_TIMEOUT_MS = 8_000;
+
+export function createSmtpMailGateway(options: SmtpOptions): MailGateway {
+  const { smtpUrl, mailFrom, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const transport = createTransport({
+    url: smtpUrl,
+    // Leaves time to try a second address of the host.
+    connectionTimeout: timeoutMs / 2,
+    socketTimeout: timeoutMs,
+  });
 
   return {
     async sendMail(recipientEmail, { subject, text, html, inlineImages }) {
-      await transport.sendMail({
-        from: options.mailFrom,
+      const delivery = transport.sendMail({
+        from: mailFrom,
         // The object form is never parsed as a list of recipients.
         to: { name: '', address: recipientEmail },
         headers: { 'Auto-Submitted': 'auto-generated' },
@@ -36,6 +44,13 @@ export function createSmtpMailGateway(options: { smtpUrl: string; mailFrom: stri
         html,
         attachments: inlineImages,
       });
+      // Nodemailer's timeouts bound each SMTP step, but not their sum.
+      await Promise.race([delivery, rejectAfterTimeout(timeoutMs)]);
     },
   };
+}
+
+async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
+  await setTimeout(timeoutMs, undefined, { ref: false });
+  throw new Error(`SMTP delivery exceeded timeoutMs (${timeoutMs})`);
 }

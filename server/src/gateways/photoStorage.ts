@@ -67,5 +67,6 @@ function getVariantPath(directory: string, variant: PhotoVariant): string {
 }
 
 function removeDirectory(directory: string): Promise<void> {
-  return rm(directory, { recursive: true, force: true });
+  // An upload in progress can add an entry during the removal.
+  return rm(directory, { recursive: true, force: true, maxRetries: 3 });
 }

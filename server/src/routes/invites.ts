@@ -1,6 +1,5 @@
-import type { Request, Router } from 'express';
+import type { Router } from 'express';
 import type { AppContext } from '../context.js';
-import { locales, type Locale } from '../i18n/locales.js';
 import { inviteOperations } from '../schemas/invites.js';
 import { authorizeMember } from '../services/authorization.js';
 import { acceptPendingInvites, redeemInvite } from '../services/inviteAcceptance.js';
@@ -8,6 +7,7 @@ import { getInviteRow, getInviteSummary, listInvites } from '../services/inviteQ
 import { cancelInvite, createInvite, resendInvite } from '../services/invites.js';
 import { findInviteByToken, isInviteRedeemable } from '../services/inviteTokens.js';
 import { renderExpiredInvitePage, renderInvitePage } from '../templates/invitePage.js';
+import { negotiateLocale } from './negotiateLocale.js';
 import { createOperationRouter } from './operationRouter.js';
 
 export function createInviteRouter(context: AppContext): Router {
@@ -47,10 +47,4 @@ export function createInviteRouter(context: AppContext): Router {
       return renderExpiredInvitePage(locale);
     },
   });
-}
-
-function negotiateLocale(request: Request): Locale {
-  const language = request.acceptsLanguages(...locales, 'no', 'nn');
-  if (language === 'no' || language === 'nn') return 'nb';
-  return locales.find((locale) => locale === language) ?? 'en';
 }
