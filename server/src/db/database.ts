@@ -20,6 +20,10 @@ export function openDatabase(dataDirectory: string): Database {
   // WAL defaults to NORMAL, which can lose acknowledged commits on power loss.
   connection.pragma('synchronous = FULL');
   runMigrations(connection);
+  return createDatabase(connection);
+}
+
+export function createDatabase(connection: Sqlite.Database): Database {
   return drizzle({ client: connection, casing: 'snake_case' });
 }
 
