@@ -67,6 +67,10 @@ function createSmtpServer(storeMessage: (message: InboxMessage) => void): SMTPSe
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // Lets a developer see how the app reports mail that could not be sent.
+    onRcptTo({ address }, _session, respond) {
+      respond(address.endsWith('.invalid') ? new Error(`Unknown recipient (${address})`) : null);
+    },
     // The message is stored before it is acknowledged, so readers need no polling.
     onData(stream, session, acknowledge) {
       simpleParser(stream, { keepCidLinks: true })

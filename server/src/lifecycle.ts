@@ -7,9 +7,13 @@ import { pruneExpiredRecords } from './services/pruning.js';
 
 const PRUNING_INTERVAL_MS = millisecondsInHour;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+// Longer than the idle timeout of common proxies, which could otherwise reuse a closing connection.
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
 /** Resolves with the bound port, which the operating system chooses if `port` is 0. */
 export async function startListening(server: Server, host: string, port: number): Promise<number> {
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server.listen(port, host), 'listening');
   return (server.address() as AddressInfo).port;
 }
@@ -30,9 +34,16 @@ export async function serveUntilSignal(server: Server, context: AppContext): Pro
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
 
-  await once(server.close(), 'close');
+  await closeServer(server);
   await backgroundTasks.drain();
   db.$client.close();
+}
+
+async function closeServer(server: Server): Promise<void> {
+  // close() ends only the connections that are idle at that moment; the others would be kept alive.
+  const timer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  await once(server.close(), 'close');
+  clearInterval(timer);
 }
 
 function enqueuePruning(context: AppContext): void {

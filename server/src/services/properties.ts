@@ -1,18 +1,17 @@
 import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
-import { countRows, runInTransaction, type Database } from '../db/database.js';
-import { memberships } from '../db/schema/members.js';
+import { runInTransaction, type Database } from '../db/database.js';
 import { properties, type PropertyRow } from '../db/schema/properties.js';
 import { ApiError, createIdConflictError } from '../lib/apiError.js';
 import { generateFeedToken } from '../lib/feedLink.js';
 import { hasFieldValues } from '../lib/objects.js';
-import { LIMITS } from '../limits.js';
 import type {
   CreatePropertyRequest,
   UpdatePropertySettingsRequest,
 } from '../schemas/properties.js';
 import { findPropertyAccess } from './authorization.js';
 import { insertMembership } from './memberships.js';
+import { assertOwnershipCapacity } from './ownership.js';
 
 const DEFAULT_BOOKING_WINDOW_MONTHS = 12;
 
@@ -79,14 +78,4 @@ export function enqueuePhotoFileRemoval(
 
 function findPropertyRow(db: Database, propertyId: string): PropertyRow | undefined {
   return db.select().from(properties).where(eq(properties.id, propertyId)).get();
-}
-
-function assertOwnershipCapacity(db: Database, userId: string): void {
-  const limit = LIMITS.ownedPropertiesPerUser;
-  const isOwnedByUser = and(eq(memberships.userId, userId), eq(memberships.role, 'owner'));
-  if (countRows(db, memberships, isOwnedByUser) >= limit) {
-    throw new ApiError('property_limit_reached', `A user owns at most ${limit} properties`, {
-      limit,
-    });
-  }
 }

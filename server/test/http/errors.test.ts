@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { LIMITS } from '../../src/limits.js';
+import { createTestStay, createTestUser, setUpProperty } from '../support/factories.js';
+
+const VALIDATION_FAILED = { status: 400, body: { code: 'validation_failed' } };
+
+describe('a JSON body', () => {
+  it.each(['{"name":', '[]', 'null', '"text"', ''])('is rejected when it is %j', async (body) => {
+    const { owner } = await setUpProperty();
+
+    expect(await owner.api.post('/properties').type('json').send(body)).toMatchObject(
+      VALIDATION_FAILED,
+    );
+  });
+
+  it('is rejected under another content type', async () => {
+    const { owner } = await setUpProperty();
+
+    expect(await owner.api.post('/properties').type('text').send('{}')).toMatchObject(
+      VALIDATION_FAILED,
+    );
+  });
+
+  it('is rejected with the path of each invalid field', async () => {
+    const { owner } = await setUpProperty();
+
+    const response = await owner.api.post('/properties').send({ id: randomUUID(), name: 7 });
+
+    expect(response.body.details.issues).toMatchObject([{ path: 'name' }, { path: 'timezone' }]);
+  });
+
+  it.each([
+    [262_144, { status: 201 }],
+    [262_145, { status: 413, body: { code: 'payload_too_large', details: { limit: 262_144 } } }],
+  ])('of %i bytes gives %j', async (byteCount, expectedResponse) => {
+    const { owner } = await setUpProperty();
+    const body = JSON.stringify({ id: randomUUID(), name: 'Fjellro', timezone: 'UTC' }).padEnd(
+      byteCount,
+    );
+
+    expect(await owner.api.post('/properties').type('json').send(body)).toMatchObject(
+      expectedResponse,
+    );
+  });
+});
+
+describe('a multipart body', () => {
+  it('is rejected without a file', async () => {
+    const { owner, property } = await setUpProperty();
+
+    expect(await owner.api.post('/imports/preview').field('propertyId', property.id)).toMatchObject(
+      VALIDATION_FAILED,
+    );
+  });
+
+  it('is rejected when it is truncated', async () => {
+    const { owner } = await setUpProperty();
+
+    const response = await owner.api
+      .post('/imports/preview')
+      .type('multipart/form-data; boundary=x')
+      .send('--x\r\n');
+
+    expect(response).toMatchObject(VALIDATION_FAILED);
+  });
+
+  it.each([
+    [LIMITS.importFileBytes, 200],
+    [LIMITS.importFileBytes + 1, 413],
+  ])('with a file of %i bytes gives status %i', async (byteCount, expectedStatus) => {
+    const { owner, property } = await setUpProperty();
+    const file = Buffer.from('BEGIN:VCALENDAR\r\nEND:VCALENDAR\r\n'.padEnd(byteCount, '\r\n'));
+
+    const response = await owner.api
+      .post('/imports/preview')
+      .field('propertyId', property.id)
+      .attach('file', file, 'calendar.ics');
+
+    expect(response.status).toBe(expectedStatus);
+  });
+});
+
+describe('a path', () => {
+  it.each(['/unknown', '/stays/not-a-uuid'])('%s gives not_found', async (path) => {
+    const { owner } = await setUpProperty();
+
+    expect(await owner.api.get(path)).toMatchObject({ status: 404, body: { code: 'not_found' } });
+  });
+
+  it('is rejected when its percent-encoding is invalid', async () => {
+    const { owner } = await setUpProperty();
+
+    expect(await owner.api.get('/stays/%E0%A4')).toMatchObject(VALIDATION_FAILED);
+  });
+
+  it('gives a non-member the same 404 for an existing stay as for an unknown one', async () => {
+    const { server, property } = await setUpProperty();
+    const { api } = createTestUser(server);
+
+    const existing = await api.get(`/stays/${createTestStay(server, property).id}`).expect(404);
+    const unknown = await api.get(`/stays/${randomUUID()}`).expect(404);
+
+    expect(existing.body).toEqual(unknown.body);
+  });
+});
+
+describe('an unexpected error', () => {
+  it('is described in the log but not in the response', async () => {
+    const { server, owner } = await setUpProperty();
+    server.db.$client.exec('DROP TABLE photos');
+
+    const response = await owner.api.get('/properties').expect(500);
+
+    expect(response.body).toEqual({ code: 'internal_error', message: 'Internal server error' });
+    expect(JSON.stringify(server.logEntries)).toContain('no such table: photos');
+  });
+});
