@@ -8,6 +8,7 @@ import {
 import { GoogleOAuthProvider } from '../../src/gateways/oauth/GoogleOAuthProvider.js';
 import type { OAuthProviderName, OAuthProviders } from '../../src/gateways/oauth/OAuthProvider.js';
 import type { MockAccounts } from './accounts.js';
+import { keepPopupOpener } from './keepPopupOpener.js';
 import { APPLE_ISSUER, MOCK_APPLE_CREDENTIALS, MockApple } from './MockApple.js';
 import { createMockFacebookRouter, MOCK_FACEBOOK_CREDENTIALS } from './mockFacebook.js';
 import { createMockGoogleRouter, GOOGLE_ISSUER, MOCK_GOOGLE_CREDENTIALS } from './mockGoogle.js';
@@ -27,9 +28,11 @@ export interface MockOrigins {
   backChannelOrigin: string;
 }
 
+/** Mount `router` before the app. */
 export function createMockOAuth(accounts: MockAccounts): { router: Router; apple: MockApple } {
   const apple = new MockApple(accounts.apple);
   const router = Router()
+    .use('/auth/oauth', keepPopupOpener)
     .use(`${BASE_PATH}/apple`, apple.router)
     .use(`${BASE_PATH}/google`, createMockGoogleRouter(accounts.google))
     .use(`${BASE_PATH}/facebook`, createMockFacebookRouter(accounts.facebook))
