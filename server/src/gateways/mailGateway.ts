@@ -27,9 +27,9 @@ export function createSmtpMailGateway(options: SmtpOptions): MailGateway {
   const { smtpUrl, mailFrom, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   const transport = createTransport({
     url: smtpUrl,
-    // Leaves time to try a second address of the host.
-    connectionTimeout: timeoutMs / 2,
-    socketTimeout: timeoutMs,
+    // These only close a stalled connection, after sendMail has already rejected.
+    connectionTimeout: timeoutMs * 2,
+    socketTimeout: timeoutMs * 2,
   });
 
   return {
