@@ -9,6 +9,8 @@ interface ListRowProps extends AccessibilityProps {
   title: ReactNode;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Truncates the subtitle, which otherwise wraps. */
+  subtitleLineCount?: number;
   /** The current setting, shown at the end of the row. */
   value?: string;
   leading?: ReactNode;
@@ -22,6 +24,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleLineCount,
   value,
   leading,
   trailing,
@@ -38,7 +41,7 @@ export function ListRow({
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

@@ -105,16 +105,15 @@ export function useLeaveProperty(property: Property): UseMutationResult<unknown,
   });
 }
 
-/** The mutation's variable is the property name that the user typed. */
-export function useDeleteProperty(id: string): UseMutationResult<unknown, Error, string> {
+export function useDeleteProperty({ id, name }: Property): UseMutationResult<unknown, Error, void> {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const exitProperty = useExitProperty(id);
   return useMutation({
-    mutationFn: (confirmName) => deleteProperty({ path: { id }, query: { confirmName } }),
-    onSuccess: (_response, confirmName) => {
+    mutationFn: () => deleteProperty({ path: { id }, query: { confirmName: name } }),
+    onSuccess: () => {
       exitProperty();
-      showSuccess(t('settings.deleteProperty.done', { property: confirmName }));
+      showSuccess(t('settings.deleteProperty.done', { property: name }));
     },
   });
 }

@@ -11,6 +11,10 @@ describe('searchTimeZones', () => {
     expect(searchTimeZones(query, 'nb').map(({ name }) => name)).toEqual([expectedName]);
   });
 
+  it('ranks a country match above a city match', () => {
+    expect(searchTimeZones('spa', 'en')[0]?.country).toBe('Spain');
+  });
+
   it('does not match the middle of a word', () => {
     expect(searchTimeZones('rondheim', 'en')).toEqual([]);
   });

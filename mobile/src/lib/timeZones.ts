@@ -21,10 +21,14 @@ export interface TimeZoneOption {
   cities: string;
 }
 
+function getCountryName(zone: TimeZone, locale: Locale): string {
+  return getName(zone.countryCode, locale) ?? zone.countryName;
+}
+
 function createOption(zone: TimeZone, locale: Locale): TimeZoneOption {
   return {
     name: zone.name,
-    country: getName(zone.countryCode, locale) ?? zone.countryName,
+    country: getCountryName(zone, locale),
     cities: zone.mainCities.join(', '),
   };
 }
@@ -51,16 +55,20 @@ function normalizeWords(text: string): string {
     .toLowerCase();
 }
 
-/** Matches the start of a word in a city, or in the country's name in `locale` or English. */
+/**
+ * Matches the start of a word in a city, or in the country's name in `locale` or English.
+ * Country matches come first.
+ */
 export function searchTimeZones(query: string, locale: Locale): TimeZoneOption[] {
   const normalizedQuery = normalizeWords(query);
-  const collator = new Intl.Collator(locale);
-  return rawTimeZones
-    .filter((zone) => {
-      const { country, cities } = createOption(zone, locale);
-      const terms = [country, cities, zone.countryName, getLocationName(zone.name)];
-      return normalizeWords(terms.join(' ')).includes(normalizedQuery);
-    })
-    .map((zone) => createOption(zone, locale))
-    .sort((first, second) => collator.compare(first.country, second.country));
+  const matchesQuery = (text: string): boolean => normalizeWords(text).includes(normalizedQuery);
+  const countryMatches = rawTimeZones.filter((zone) =>
+    [getCountryName(zone, locale), zone.countryName].some(matchesQuery),
+  );
+  const cityMatches = rawTimeZones.filter((zone) =>
+    [...zone.mainCities, getLocationName(zone.name)].some(matchesQuery),
+  );
+  return [...new Set([...countryMatches, ...cityMatches])].map((zone) =>
+    createOption(zone, locale),
+  );
 }

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { zCreateInviteRequest } from '../../api/generated/zod.gen';
 import { emailInputProps } from '../../components/emailInputProps';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
@@ -10,25 +8,17 @@ import { RequestError } from '../../components/RequestError';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useCreateInvite } from '../../hooks/invites';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { trimBefore } from '../../lib/validation';
+import { useInviteForm } from '../../hooks/useInviteForm';
 import type { AppScreenProps } from '../../navigation/routes';
 import { RolePicker } from './RolePicker';
 import { useInviteToast } from './useInviteToast';
-
-const inviteSchema = z.object({
-  email: trimBefore(zCreateInviteRequest.shape.email),
-  role: zCreateInviteRequest.shape.role,
-});
-
-const DEFAULT_VALUES: z.input<typeof inviteSchema> = { email: '', role: 'viewer' };
 
 export function InviteMemberScreen({ route }: AppScreenProps<'InviteMember'>): ReactElement {
   const { propertyId } = route.params;
   const { t } = useTranslation();
   const showInviteToast = useInviteToast();
   const creation = useCreateInvite();
-  const { control, formState, handleSubmit } = useSchemaForm(inviteSchema, DEFAULT_VALUES);
+  const { control, formState, handleSubmit } = useInviteForm();
   const sendInvite = handleSubmit((values) =>
     creation.mutate({ propertyId, ...values }, { onSuccess: showInviteToast }),
   );

@@ -26,6 +26,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
         </>
       }
       subtitle={member.email}
+      subtitleLineCount={1}
       leading={<Avatar name={member.displayName} colorIndex={member.colorIndex} />}
       trailing={<RoleBadge role={member.role} />}
       chevron={!!onPress}

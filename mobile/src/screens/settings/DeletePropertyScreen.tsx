@@ -30,13 +30,17 @@ export function DeletePropertyScreen({ route }: AppScreenProps<'DeleteProperty'>
   );
 }
 
+/** Keyboards differ in capitalization and in the apostrophe that they insert. */
+function normalizeName(name: string): string {
+  return name.trim().toLowerCase().replace(/[‘’]/g, "'");
+}
+
 function DeletePropertyForm({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [typedName, setTypedName] = useState('');
-  const deletion = useDeleteProperty(property.id);
-  const confirmName = typedName.trim();
-  const deleteProperty = (): void => deletion.mutate(confirmName);
+  const deletion = useDeleteProperty(property);
+  const deleteProperty = (): void => deletion.mutate();
 
   return (
     <>
@@ -64,7 +68,7 @@ function DeletePropertyForm({ property }: { property: Property }): ReactElement 
         icon="trash-outline"
         label={t('settings.deleteProperty.confirm')}
         loading={deletion.isPending}
-        disabled={!isOnline || confirmName !== property.name}
+        disabled={!isOnline || normalizeName(typedName) !== normalizeName(property.name)}
         onPress={deleteProperty}
       />
     </>

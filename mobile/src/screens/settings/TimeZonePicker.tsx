@@ -27,10 +27,10 @@ const COMMON_TIME_ZONES = [
   'Europe/London',
 ];
 
-/** The selected zone, the device's zone and the common zones, each once. */
-function listSuggestions(selectedName: string, locale: Locale): TimeZoneOption[] {
-  const deviceName = getCalendars()[0].timeZone ?? selectedName;
-  return [selectedName, deviceName, ...COMMON_TIME_ZONES]
+/** `pinnedName`, the device's zone and the common zones, each once. */
+function listSuggestions(pinnedName: string, locale: Locale): TimeZoneOption[] {
+  const deviceName = getCalendars()[0].timeZone ?? pinnedName;
+  return [pinnedName, deviceName, ...COMMON_TIME_ZONES]
     .map((name) => getTimeZoneOption(name, locale))
     .filter(
       (option, index, options) => options.findIndex(({ name }) => name === option.name) === index,
@@ -46,13 +46,19 @@ interface TimeZonePickerProps {
 export function TimeZonePicker({ value, onChange }: TimeZonePickerProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  // Separate from `value`, so that the rows do not reorder when a suggestion is selected.
+  const [pinnedName, setPinnedName] = useState(value);
   const locale = getCurrentLocale();
+  const isSearching = query.trim() !== '';
   const selectedName = getTimeZoneOption(value, locale).name;
-  const options = query.trim() ? searchTimeZones(query, locale) : listSuggestions(value, locale);
+  const options = isSearching
+    ? searchTimeZones(query, locale)
+    : listSuggestions(pinnedName, locale);
 
   function selectTimeZone(name: string): void {
     playSelectionHaptic();
     Keyboard.dismiss();
+    if (isSearching) setPinnedName(name);
     setQuery('');
     onChange(name);
   }
