@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { App } from '../App';
 import { nativeGateways } from '../src/gateways/native/nativeGateways';
@@ -17,4 +18,6 @@ globalThis.fakePush = push;
 const apiUrl = getApiUrl();
 const gateways = Platform.OS === 'web' ? createBrowserGateways(push) : { ...nativeGateways, push };
 
-registerRootComponent(() => <App apiUrl={apiUrl} gateways={gateways} />);
+// In a browser, provider sign-in returns in a popup, which only hands its URL to the opener.
+const isSignInPopup = maybeCompleteAuthSession().type === 'success';
+if (!isSignInPopup) registerRootComponent(() => <App apiUrl={apiUrl} gateways={gateways} />);
