@@ -12,6 +12,7 @@ describe('title and note', () => {
     ['a line break', String.raw`SUMMARY:Ole\nKari\n`, 'Ole Kari'],
     ['a colon in a parameter', 'SUMMARY;ALTREP="cid:a;b";LANGUAGE=nb:Ole', 'Ole'],
     ['an unknown VALUE type', String.raw`SUMMARY;VALUE="x^n":Ole\, Kari`, 'Ole, Kari'],
+    ['100,000 parameters', `SUMMARY${';A=b'.repeat(100_000)}:Ole`, 'Ole'],
     ['only spaces', 'SUMMARY:  ', null],
   ])('reads a SUMMARY with %s', async (_description, line, title) => {
     expect(await parseDetails(line)).toMatchObject({ title });
@@ -40,6 +41,15 @@ describe('title and note', () => {
   it('counts a surrogate pair as one character', async () => {
     const details = await parseDetails(`SUMMARY:${'a'.repeat(199)}🏔🏔`);
     expect(details).toMatchObject({ title: `${'a'.repeat(199)}🏔`, titleTruncated: true });
+  });
+});
+
+describe('UID', () => {
+  it('is hashed if it exceeds 500 characters', async () => {
+    const file = buildCalendar(buildEvent('DTSTART:20270501', `UID:${'u'.repeat(501)}`));
+    expect(await parseTestCalendar(file)).toMatchObject([
+      { importUid: expect.stringMatching(/^[\da-f]{64}$/) },
+    ]);
   });
 });
 

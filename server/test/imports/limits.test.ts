@@ -62,10 +62,11 @@ describe('import limits', () => {
   });
 
   it('rejects a file that would take the property to 20,001 stays', async () => {
-    const { server, owner, property, seedPastStays } = await setUpCalendar();
+    const { server, caller: owner, property, seedPastStays } = await setUpCalendar();
     seedPastStays(19_999);
+    const file = buildCalendar(buildEvent('DTSTART:20270801'), buildEvent('DTSTART:20270802'));
 
-    const response = await uploadCalendar('commit', owner, property, buildFileWithEventCount(2));
+    const response = await uploadCalendar('commit', owner, property, file);
 
     expect(response.body).toMatchObject({ code: 'stay_limit_reached', details: { limit: 20_000 } });
     expect(listStays(server.db, property.id)).toHaveLength(19_999);

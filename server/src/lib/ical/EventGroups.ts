@@ -1,5 +1,7 @@
+import type { TimeZoneResolver } from './calendarTime.js';
 import { readText, type Component } from './contentLines.js';
 import { readUid } from './eventDetails.js';
+import { readEventDates, type DatedEvent } from './eventPeriod.js';
 
 /** The latest revision of each event with one UID, by RECURRENCE-ID; the master's is empty. */
 type RevisionsByRecurrenceId = Map<string, { event: Component; sequence: number }>;
@@ -7,6 +9,7 @@ type RevisionsByRecurrenceId = Map<string, { event: Component; sequence: number 
 /** Relates the events of a file that share a UID: revisions, a series and its overrides. */
 export class EventGroups {
   private readonly groups = new Map<string, RevisionsByRecurrenceId>();
+  private readonly seriesByUid = new Map<string | null, DatedEvent | null>();
 
   add(event: Component): void {
     const uid = readUid(event);
@@ -24,8 +27,13 @@ export class EventGroups {
     return latest !== undefined && latest.event !== event;
   }
 
-  findMaster(uid: string | null): Component | undefined {
-    return this.getGroup(uid).get('')?.event;
+  /** Cached, since each override of a series needs its dates. */
+  findSeries(uid: string | null, resolveZone: TimeZoneResolver): DatedEvent | null {
+    const master = this.getGroup(uid).get('');
+    if (master && !this.seriesByUid.has(uid)) {
+      this.seriesByUid.set(uid, readEventDates(master.event, resolveZone));
+    }
+    return this.seriesByUid.get(uid) ?? null;
   }
 
   listOverrides(uid: string | null): Component[] {

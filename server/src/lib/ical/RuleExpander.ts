@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { RRuleTemporal } from 'rrule-temporal';
+import { formatUtcDateTime } from './calendarTime.js';
 import type { RecurrenceRule } from './recurrenceRule.js';
 
 interface ExpansionBounds {
@@ -38,7 +39,7 @@ function evaluateRule(rule: string, startMs: number, endMs: number): number[] | 
   const start = new Date(startMs);
   try {
     return new RRuleTemporal({
-      rruleString: `DTSTART:${start.toISOString().replace(/[-:]|\.\d+/g, '')}\nRRULE:${rule}`,
+      rruleString: `DTSTART:${formatUtcDateTime(start)}\nRRULE:${rule}`,
       includeDtstart: true,
       maxIterations: MAX_RULE_STEPS,
       maxCandidateEvaluations: MAX_RULE_STEPS,

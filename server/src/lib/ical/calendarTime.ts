@@ -42,6 +42,11 @@ export function formatWallDate(wallMs: number): string {
   return new Date(wallMs).toISOString().slice(0, 10);
 }
 
+/** Returns the iCalendar form, such as 20270701T100000Z. */
+export function formatUtcDateTime(date: Date): string {
+  return date.toISOString().replace(/[-:]|\.\d+/g, '');
+}
+
 export function getStartOfDay(wallMs: number): number {
   return Math.floor(wallMs / millisecondsInDay) * millisecondsInDay;
 }

@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { parseWallTime, type TimeZone } from './calendarTime.js';
-import { parseContentLine, readText, type Component } from './contentLines.js';
+import { readText, readValueList, type Component } from './contentLines.js';
 import { parseRecurrenceRule } from './recurrenceRule.js';
 import type { RuleExpander } from './RuleExpander.js';
 
@@ -37,8 +37,9 @@ function readTransitions(observance: Component, expander: RuleExpander): Transit
   const previousOffsetMs = parseUtcOffset(readText(observance, 'TZOFFSETFROM'));
   const offsetMs = parseUtcOffset(readText(observance, 'TZOFFSETTO'));
   const ruleOnsets = readRuleOnsets(observance, expander);
-  if (previousOffsetMs === null || offsetMs === null || !ruleOnsets) return null;
-  return [...ruleOnsets, ...readListedOnsets(observance)].map((wallMs) => ({
+  const listedOnsets = readValueList(observance, 'RDATE', ({ value }) => parseWallTime(value));
+  if (previousOffsetMs === null || offsetMs === null || !ruleOnsets || !listedOnsets) return null;
+  return [...ruleOnsets, ...listedOnsets].map((wallMs) => ({
     epochMs: wallMs - previousOffsetMs,
     offsetMs,
   }));
@@ -58,13 +59,6 @@ function readRuleOnsets(observance: Component, expander: RuleExpander): number[]
     endMs: parseWallTime(rule.until ?? '') ?? Date.UTC(LAST_YEAR, 11, 31),
     maxCount: MAX_TRANSITIONS,
   });
-}
-
-function readListedOnsets(observance: Component): number[] {
-  return (observance.get('RDATE') ?? [])
-    .flatMap((line) => parseContentLine(line).value.split(','))
-    .slice(0, MAX_TRANSITIONS)
-    .flatMap((value) => parseWallTime(value) ?? []);
 }
 
 function parseUtcOffset(value: string): number | null {

@@ -1,9 +1,8 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { ImportReason } from '../../schemas/imports.js';
 import type { DateRange } from '../dateRange.js';
-import { getStartOfDay } from './calendarTime.js';
+import { convertToZone, getStartOfDay } from './calendarTime.js';
 import { hasConflictingLines, readContentLine, readText, type Component } from './contentLines.js';
-import { toDateRange, type DatedEvent } from './eventPeriod.js';
+import { toDateRange, type DatedEvent, type EventPeriod } from './eventPeriod.js';
 import { parseRecurrenceRule } from './recurrenceRule.js';
 import type { RuleExpander } from './RuleExpander.js';
 import {
@@ -27,44 +26,53 @@ interface ExpansionOptions {
   expander: RuleExpander;
 }
 
+export function isRecurring(event: Component): boolean {
+  return event.has('RRULE') || event.has('RDATE');
+}
+
 /**
  * Returns the occurrences that start before `windowEndDate` and are neither excluded nor
  * overridden, or the reason why the series is one invalid event.
  */
 export function expandSeries(
   series: DatedEvent,
-  options: ExpansionOptions,
+  { overrides, windowEndDate, maxCount, expander }: ExpansionOptions,
 ): Occurrence[] | ImportReason {
-  const { overrides, windowEndDate, maxCount } = options;
   const excludedDays = readExcludedDays(series);
   const addedPeriods = readAddedPeriods(series);
-  if (!excludedDays || !addedPeriods || isUnsupported(series, overrides))
+  if (!excludedDays || !addedPeriods || isUnsupported(series, overrides)) {
     return 'invalid_recurrence';
-
+  }
   const overriddenDays = overrides.map((override) => readOverriddenDay(override, series));
   const removedDays = new Set([...excludedDays, ...overriddenDays]);
+
+  const endMs = getLastStartBefore(windowEndDate, series);
   // One start more than can remain shows that the series is too long.
-  const startTimes = expandRule(series, { ...options, maxCount: maxCount + removedDays.size + 1 });
+  const startTimes = expandRule(series, expander, endMs, maxCount + removedDays.size + 1);
   if (typeof startTimes === 'string') return startTimes;
 
-  const periods = [
-    ...startTimes.map((wallMs) => movePeriod(series.period, wallMs)),
-    ...addedPeriods,
-  ];
-  const periodsByDay = new Map(
-    periods.map((period) => [getStartOfDay(period.start.wallMs), period]),
+  const rulePeriods = startTimes.map((wallMs) => movePeriod(series.period, wallMs));
+  const remaining = [...indexByStartDay([...rulePeriods, ...addedPeriods])].filter(
+    ([day, { start }]) => start.wallMs <= endMs && !removedDays.has(day),
   );
-  const occurrences = [...periodsByDay]
-    .filter(([day]) => day <= getExpansionEnd(windowEndDate) && !removedDays.has(day))
-    .map(([day, period]) => ({
-      originalDay: day,
+  if (remaining.length > maxCount) return 'too_many_occurrences';
+  if (remaining.length === 0 && overrides.length === 0) return 'no_occurrences';
+  return remaining
+    .map(([originalDay, period]) => ({
+      originalDay,
       range: toDateRange(period, series.resolveZone()),
     }))
-    .filter(({ range }) => range.startDate < windowEndDate)
     .sort((a, b) => a.originalDay - b.originalDay);
+}
 
-  if (occurrences.length > maxCount) return 'too_many_occurrences';
-  return occurrences.length === 0 && overrides.length === 0 ? 'no_occurrences' : occurrences;
+function indexByStartDay(periods: EventPeriod[]): Map<number, EventPeriod> {
+  return new Map(periods.map((period) => [getStartOfDay(period.start.wallMs), period]));
+}
+
+/** Returns the last wall-clock time of the series that is before `date` at the property. */
+function getLastStartBefore(date: string, { period, resolveZone }: DatedEvent): number {
+  const midnight = { wallMs: Date.parse(date), zone: resolveZone(), isDate: true };
+  return convertToZone(midnight, period.start.zone) - 1;
 }
 
 /** Ignoring any of these would import wrong nights. */
@@ -78,10 +86,12 @@ function isUnsupported({ event }: DatedEvent, overrides: Component[]): boolean {
 
 function expandRule(
   series: DatedEvent,
-  { windowEndDate, maxCount, expander }: ExpansionOptions,
+  expander: RuleExpander,
+  windowEndMs: number,
+  maxCount: number,
 ): number[] | ImportReason {
   const startMs = series.period.start.wallMs;
-  if (!hasValue(series.event, 'RRULE')) return [startMs];
+  if (!series.event.has('RRULE')) return [startMs];
 
   const rule = parseRecurrenceRule(readText(series.event, 'RRULE'));
   if (!rule) return 'invalid_recurrence';
@@ -90,20 +100,6 @@ function expandRule(
   if (untilMs === null) return 'invalid_recurrence';
   if (untilMs < startMs) return [];
 
-  const endMs = Math.min(untilMs, getExpansionEnd(windowEndDate));
+  const endMs = Math.min(untilMs, windowEndMs);
   return expander.expand(rule, { startMs, endMs, maxCount }) ?? 'invalid_recurrence';
-}
-
-/** The zone of a series can be a day ahead of the property's. */
-function getExpansionEnd(windowEndDate: string): number {
-  return Date.parse(windowEndDate) + millisecondsInDay;
-}
-
-export function isRecurring(event: Component): boolean {
-  return hasValue(event, 'RRULE') || hasValue(event, 'RDATE');
-}
-
-/** Some exporters write `RRULE:` on every event, with nothing after it. */
-function hasValue(event: Component, name: string): boolean {
-  return event.get(name)?.some((line) => !line.endsWith(':')) ?? false;
 }

@@ -64,8 +64,7 @@ function resolveOverride(
   uid: string | null,
   options: ResolveOptions,
 ): ResolvedEvent {
-  const master = options.groups.findMaster(uid);
-  const series = master && readEventDates(master, options.resolveZone);
+  const series = options.groups.findSeries(uid, options.resolveZone);
   const originalDay = readOverriddenDay(override.event, series ?? override);
   if (originalDay === null) return { reason: 'invalid_date', range: override.range };
   return resolveOccurrence(uid, originalDay, override.range);

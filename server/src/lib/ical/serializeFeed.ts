@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import type { DateRange } from '../dateRange.js';
+import { formatUtcDateTime } from './calendarTime.js';
 import { escapeText, toSingleLine } from './contentLines.js';
 
 interface FeedStay extends DateRange {
@@ -8,71 +9,63 @@ interface FeedStay extends DateRange {
   version: number;
 }
 
-/** jCal (RFC 7265), which ical.js serializes four times as fast as its Component class. */
-type JcalProperty = [name: string, parameters: object, type: string, value: string | number];
-type JcalComponent = [name: string, properties: JcalProperty[], components: JcalComponent[]];
+const MAX_LINE_BYTES = 75;
 
-// ical.js does not count the space that starts a continuation line towards the 75 bytes.
-ICAL.foldLength = 74;
-
-const REFRESH_INTERVAL = 'PT1H';
+// ical.js does not count the space that starts a continuation line.
+ICAL.foldLength = MAX_LINE_BYTES - 1;
 
 /** RFC 5545 requires at least one component, also in the feed of a property without stays. */
-const UTC_COMPONENT: JcalComponent = [
-  'vtimezone',
-  [['tzid', {}, 'text', 'UTC']],
-  [
-    [
-      'standard',
-      [
-        ['dtstart', {}, 'date-time', '1970-01-01T00:00:00'],
-        ['tzoffsetfrom', {}, 'utc-offset', '+00:00'],
-        ['tzoffsetto', {}, 'utc-offset', '+00:00'],
-      ],
-      [],
-    ],
-  ],
+const UTC_TIME_ZONE_LINES = [
+  'BEGIN:VTIMEZONE',
+  'TZID:UTC',
+  'BEGIN:STANDARD',
+  'DTSTART:19700101T000000',
+  'TZOFFSETFROM:+0000',
+  'TZOFFSETTO:+0000',
+  'END:STANDARD',
+  'END:VTIMEZONE',
 ];
 
 export function getFeedUid(stayId: string): string {
   return `${stayId}@app`;
 }
 
+/** Only users' text needs ical.js; passing every line through it takes several times as long. */
 export function serializeFeed<Stay extends FeedStay>(
   calendarName: string,
   stays: Stay[],
   getSummary: (stay: Stay) => string,
 ): string {
-  // ical.js writes a property that it does not know as it is.
-  const name = escapeText(toSingleLine(calendarName));
-  const calendar: JcalComponent = [
-    'vcalendar',
-    [
-      ['version', {}, 'text', '2.0'],
-      ['prodid', {}, 'text', '-//Kabino//Calendar//EN'],
-      ['calscale', {}, 'text', 'GREGORIAN'],
-      ['name', {}, 'unknown', name],
-      ['x-wr-calname', {}, 'unknown', name],
-      ['refresh-interval', {}, 'duration', REFRESH_INTERVAL],
-      ['x-published-ttl', {}, 'unknown', REFRESH_INTERVAL],
-    ],
-    [UTC_COMPONENT, ...stays.map((stay) => toEventComponent(stay, getSummary(stay)))],
-  ];
-  return ICAL.stringify(calendar);
+  return [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    'PRODID:-//Kabino//Calendar//EN',
+    'CALSCALE:GREGORIAN',
+    serializeText('NAME', calendarName),
+    serializeText('X-WR-CALNAME', calendarName),
+    'REFRESH-INTERVAL;VALUE=DURATION:PT1H',
+    'X-PUBLISHED-TTL:PT1H',
+    ...UTC_TIME_ZONE_LINES,
+    ...stays.map((stay) => serializeEvent(stay, getSummary(stay))),
+    'END:VCALENDAR\r\n',
+  ].join('\r\n');
 }
 
-function toEventComponent(stay: FeedStay, summary: string): JcalComponent {
+function serializeEvent(stay: FeedStay, summary: string): string {
   return [
-    'vevent',
-    [
-      ['uid', {}, 'text', getFeedUid(stay.id)],
-      // In a calendar without METHOD, DTSTAMP is the time of the last revision.
-      ['dtstamp', {}, 'date-time', `${stay.updatedAt.toISOString().slice(0, 19)}Z`],
-      ['dtstart', {}, 'date', stay.startDate],
-      ['dtend', {}, 'date', stay.endDate],
-      ['summary', {}, 'text', toSingleLine(summary)],
-      ['sequence', {}, 'integer', stay.version],
-    ],
-    [],
-  ];
+    'BEGIN:VEVENT',
+    `UID:${getFeedUid(stay.id)}`,
+    // In a calendar without METHOD, DTSTAMP is the time of the last revision.
+    `DTSTAMP:${formatUtcDateTime(stay.updatedAt)}`,
+    `DTSTART;VALUE=DATE:${stay.startDate.replaceAll('-', '')}`,
+    `DTEND;VALUE=DATE:${stay.endDate.replaceAll('-', '')}`,
+    serializeText('SUMMARY', summary),
+    `SEQUENCE:${stay.version}`,
+    'END:VEVENT',
+  ].join('\r\n');
+}
+
+function serializeText(name: string, text: string): string {
+  const line = `${name}:${escapeText(toSingleLine(text))}`;
+  return Buffer.byteLength(line) > MAX_LINE_BYTES ? ICAL.helpers.foldline(line) : line;
 }

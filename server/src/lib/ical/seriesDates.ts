@@ -1,5 +1,4 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { LIMITS } from '../../limits.js';
 import {
   convertToZone,
   getStartOfDay,
@@ -9,8 +8,8 @@ import {
   type TimeZoneResolver,
 } from './calendarTime.js';
 import {
-  parseContentLine,
   readContentLine,
+  readValueList,
   type Component,
   type ContentLine,
 } from './contentLines.js';
@@ -37,11 +36,11 @@ export function readOverriddenDay(override: Component, series: DatedEvent): numb
 }
 
 export function readExcludedDays(series: DatedEvent): number[] | null {
-  return readDateList(series.event, 'EXDATE', (line) => parseOccurrenceDay(line, series));
+  return readValueList(series.event, 'EXDATE', (line) => parseOccurrenceDay(line, series));
 }
 
 export function readAddedPeriods(series: DatedEvent): EventPeriod[] | null {
-  return readDateList(series.event, 'RDATE', (line) => parseAddedPeriod(line, series));
+  return readValueList(series.event, 'RDATE', (line) => parseAddedPeriod(line, series));
 }
 
 /** Returns the latest wall-clock start that an UNTIL value allows, or null if it is unreadable. */
@@ -87,24 +86,4 @@ function parseAddedPeriod(
   }
   const timeOfDay = period.start.wallMs - getStartOfDay(period.start.wallMs);
   return movePeriod(period, getOccurrenceDay(added.start, series) + timeOfDay);
-}
-
-/** Returns null if a value is unreadable or there are more than a file can have events. */
-function readDateList<Value>(
-  event: Component,
-  name: string,
-  parseValue: (line: ContentLine) => Value | null,
-): Value[] | null {
-  const values: Value[] = [];
-  for (const line of event.get(name) ?? []) {
-    // Google writes an empty list as a line without a value.
-    if (line.endsWith(':')) continue;
-    const { value: list, parameters } = parseContentLine(line.replace(/,$/, ''));
-    for (const item of list.split(',')) {
-      const value = parseValue({ value: item.trim(), parameters });
-      if (value === null || values.length === LIMITS.importEventCount) return null;
-      values.push(value);
-    }
-  }
-  return values;
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../limits.js';
 import { ApiError } from '../apiError.js';
-import { readText, type Component } from './contentLines.js';
+import { MAX_LIST_LENGTH, PROPERTY_NAMES, readText, type Component } from './contentLines.js';
 
 /** The lines from one BEGIN or END line up to the next. */
 interface Section {
@@ -16,6 +16,14 @@ interface CalendarComponents {
 
 // Only component names match, so a stray "Begin: Friday" from an unfolded description does not.
 const DELIMITER_PATTERN = /^(?:BEGIN|END): ?(?:V[A-Z]+|X-[\w-]+|STANDARD|DAYLIGHT|PARTICIPANT)$/i;
+
+const USED_PROPERTY_PATTERN = new RegExp(`^(?:${PROPERTY_NAMES.join('|')})(?![\\w-])`, 'i');
+
+/** Some exporters write these properties on every event, with no value. */
+const EMPTY_RECURRENCE_PATTERN = /^(?:RRULE|RDATE|EXRULE|EXDATE)[^:]*:$/i;
+
+const TIME_ZONE_DELIMITERS = ['BEGIN:VTIMEZONE', 'BEGIN:STANDARD', 'BEGIN:DAYLIGHT'];
+const MAX_TIME_ZONE_SECTIONS = 5000;
 
 /** Groups lines by component without parsing them, so one malformed line affects one event. */
 export function splitCalendar(lines: string[]): CalendarComponents {
@@ -81,11 +89,12 @@ function assertEventCount(eventCount: number): void {
 function collectObservances(sections: Section[]): Map<string, Component[]> {
   const observancesByTzid = new Map<string, Component[]>();
   let observances: Component[] = [];
-  for (const { delimiter, lines } of sections) {
+  const zoneSections = sections.filter(({ delimiter }) => TIME_ZONE_DELIMITERS.includes(delimiter));
+  for (const { delimiter, lines } of zoneSections.slice(0, MAX_TIME_ZONE_SECTIONS)) {
     if (delimiter === 'BEGIN:VTIMEZONE') {
       observances = [];
       observancesByTzid.set(readText(addLines(lines), 'TZID'), observances);
-    } else if (delimiter === 'BEGIN:STANDARD' || delimiter === 'BEGIN:DAYLIGHT') {
+    } else {
       observances.push(addLines(lines));
     }
   }
@@ -94,10 +103,12 @@ function collectObservances(sections: Section[]): Map<string, Component[]> {
 
 function addLines(lines: string[], component: Component = new Map()): Component {
   for (const line of lines) {
-    const name = /^[\w-]+/.exec(line)?.[0].toUpperCase() ?? '';
-    const existingLines = component.get(name);
-    if (existingLines) existingLines.push(line);
-    else component.set(name, [line]);
+    const name = USED_PROPERTY_PATTERN.exec(line)?.[0].toUpperCase();
+    if (!name || EMPTY_RECURRENCE_PATTERN.test(line)) continue;
+    const namedLines = component.get(name) ?? [];
+    // One line past the limit is enough to reject a list.
+    if (namedLines.length <= MAX_LIST_LENGTH) namedLines.push(line);
+    component.set(name, namedLines);
   }
   return component;
 }

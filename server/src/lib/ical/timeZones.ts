@@ -9,6 +9,9 @@ import { RuleExpander } from './RuleExpander.js';
 /** Enough for 20 custom zones with daylight saving time. */
 const TIME_ZONE_STEP_BUDGET = 400_000;
 
+/** A lookup is slow, so any further TZID of a file counts as unknown. */
+const MAX_TIME_ZONES = 500;
+
 /** Territory 001 holds the default IANA zone of each Windows zone. */
 const IANA_NAME_BY_WINDOWS_NAME = new Map<string, string>(
   WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === '001').map(
@@ -29,8 +32,9 @@ export function createTimeZoneResolver(
   const expander = new RuleExpander(TIME_ZONE_STEP_BUDGET);
 
   return (tzid = propertyTimezone) => {
+    const cachedZone = zonesByTzid.get(tzid);
+    if (cachedZone || zonesByTzid.size > MAX_TIME_ZONES) return cachedZone ?? propertyZone;
     const zone =
-      zonesByTzid.get(tzid) ??
       findNamedTimeZone(tzid.trim()) ??
       createCustomTimeZone(observancesByTzid.get(tzid) ?? [], expander) ??
       propertyZone;
