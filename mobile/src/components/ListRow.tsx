@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps extends AccessibilityProps {
   title: ReactNode;
   titleColor?: ColorName;
+  titleLineCount?: number;
   subtitle?: string;
   /** Truncates the subtitle, which otherwise wraps. */
   subtitleLineCount?: number;
@@ -23,6 +24,7 @@ interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   titleColor,
+  titleLineCount = 2,
   subtitle,
   subtitleLineCount,
   value,
@@ -37,7 +39,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.labels}>
-        <Text weight="medium" color={titleColor} numberOfLines={2}>
+        <Text weight="medium" color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {!!subtitle && (

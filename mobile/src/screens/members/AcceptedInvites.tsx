@@ -36,6 +36,7 @@ export function AcceptedInvites({ invites }: { invites: Invite[] }): ReactElemen
             key={id}
             accessible
             title={email}
+            titleLineCount={1}
             subtitle={t('members.invite.acceptedStatus', {
               role: t(`common.roles.${role}`),
               timeAgo: formatTimeAgo(acceptedAt),
