@@ -54,6 +54,7 @@ const brandColors: Colors = {
   textSecondary: '#C3D6EA',
   accent: '#7DB8F5',
   danger: '#FFB3AD',
+  warningTint: '#28486E',
 };
 
 export const palettes = { dark: darkColors, light: lightColors, brand: brandColors };

@@ -31,7 +31,8 @@ export const scenes = {
     zenith: '#17559A',
     horizon: '#3179C2',
     mountain: '#2565A9',
-    peak: '#4A88C8',
+    // No snow, because the sign-in text can overlap the summits.
+    peak: '#2565A9',
     hill: '#194D88',
     ground: '#0C2C52',
     wall: '#123A6B',

@@ -1,6 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -8,19 +7,13 @@ import { SheetContent } from '../../components/SheetContent';
 import { SheetHeader } from '../../components/SheetHeader';
 import { SheetPanel } from '../../components/SheetPanel';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBackButton } from '../../hooks/useBackButton';
 
 /** Not a ModalSheet, because iOS cannot present a modal screen while one is being dismissed. */
 export function AddPropertySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   function openScreen(routeName: 'Setup' | 'RedeemInvite'): void {
     onClose();

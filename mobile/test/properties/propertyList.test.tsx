@@ -1,0 +1,186 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { RefreshControl } from 'react-native';
+import { createInvite, listProperties } from '../../src/api/generated';
+import { getDateFromToday } from '../support/dates';
+import { getServerUrl } from '../support/devServer';
+import { openDeepLink, setAppState, setLaunchUrl } from '../support/device';
+import {
+  addMember,
+  createOwnerWithProperty,
+  createTestStay,
+  createTestUser,
+  createUniqueEmail,
+} from '../support/factories';
+import { fillField, pressButton } from '../support/interactions';
+import { setNetworkState } from '../support/network';
+import { readInviteToken } from '../support/outbox';
+import { renderApp } from '../support/renderApp';
+
+const JOINED_BANNER = 'You joined Fjellro as a viewer';
+
+async function createTestInvite(email = createUniqueEmail()) {
+  const { owner, property } = await createOwnerWithProperty({ name: 'Fjellro' });
+  await createInvite({
+    client: owner.client,
+    body: { propertyId: property.id, email, role: 'viewer' },
+  });
+  const token = await readInviteToken(email);
+  return { token, link: `app.kabino://invite/${token}` };
+}
+
+async function renderEmptyList() {
+  const user = await createTestUser();
+  await renderApp({ user });
+  await screen.findByText('Add your first property');
+  return user;
+}
+
+describe('property card', () => {
+  it("shows the name and the user's role", async () => {
+    const { owner, property } = await createOwnerWithProperty();
+    await renderApp({ user: await addMember(owner, property, 'maintainer') });
+    expect(await screen.findByRole('button', { name: /Solbakken/ })).toHaveTextContent(
+      /Maintainer/,
+    );
+  });
+
+  it('says that a property without stays is free', async () => {
+    const { owner } = await createOwnerWithProperty();
+    await renderApp({ user: owner });
+    expect(await screen.findByText('Free tonight')).toBeOnTheScreen();
+  });
+
+  it("shows the user's next stay", async () => {
+    const { owner, property } = await createOwnerWithProperty();
+    await createTestStay(owner, property);
+    await renderApp({ user: owner });
+    expect(await screen.findByText(/^Your next stay: \d.* – \d/)).toBeOnTheScreen();
+  });
+
+  it('names the guest who is there', async () => {
+    const { owner, property } = await createOwnerWithProperty();
+    await createTestStay(owner, property, { startDate: getDateFromToday(0) });
+    await renderApp({ user: await addMember(owner, property, 'viewer') });
+    expect(await screen.findByText(/^Ingrid Berg is there until \d/)).toBeOnTheScreen();
+  });
+});
+
+describe("invite to the user's address", () => {
+  it('is accepted when the app starts', async () => {
+    const user = await createTestUser();
+    await createTestInvite(user.email);
+    await renderApp({ user });
+    expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
+  });
+
+  it('is accepted when the app returns to the foreground', async () => {
+    const user = await renderEmptyList();
+    setAppState('background');
+    await createTestInvite(user.email);
+    setAppState('active');
+    expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
+  });
+
+  it('is accepted on pull to refresh', async () => {
+    const user = await renderEmptyList();
+    await createTestInvite(user.email);
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
+  });
+
+  it('has a banner whose dismissal reaches the server', async () => {
+    const user = await createTestUser();
+    await createTestInvite(user.email);
+    await renderApp({ user });
+    await pressButton('Dismiss');
+    await waitFor(async () => {
+      expect((await listProperties({ client: user.client })).data).toMatchObject([{ notices: [] }]);
+    });
+    expect(screen.queryByText(JOINED_BANNER)).not.toBeOnTheScreen();
+  });
+});
+
+describe('"I have an invite"', () => {
+  it('joins with a token', async () => {
+    const { token } = await createTestInvite();
+    const { owner } = await createOwnerWithProperty();
+    await renderApp({ user: owner });
+    await pressButton('Add or join');
+    await pressButton(/I have an invite/);
+    await fillField('Invite code or link', ` ${token}\n`);
+    await pressButton('Join');
+    expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
+  });
+
+  it('joins with a link from the clipboard', async () => {
+    const { token } = await createTestInvite();
+    jest.mocked(getStringAsync).mockResolvedValueOnce(`${getServerUrl()}/invite/${token}`);
+    await renderEmptyList();
+    await pressButton('I have an invite');
+    await pressButton('Paste');
+    await screen.findByDisplayValue(/\/invite\//);
+    await pressButton('Join');
+    expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
+  });
+
+  it('reports an unknown token and keeps the input', async () => {
+    await renderEmptyList();
+    await pressButton('I have an invite');
+    await fillField('Invite code or link', 'unknown');
+    await pressButton('Join');
+    await screen.findByText(/This invite has expired/);
+    expect(screen.getByLabelText('Invite code or link')).toHaveDisplayValue('unknown');
+  });
+});
+
+describe('invite link', () => {
+  it('joins when it starts the app', async () => {
+    setLaunchUrl((await createTestInvite()).link);
+    await renderApp({ user: await createTestUser() });
+    expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
+  });
+
+  it('joins and returns to the list from another screen', async () => {
+    const { link } = await createTestInvite();
+    await renderEmptyList();
+    await pressButton('Settings');
+    openDeepLink(link);
+    expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
+  });
+
+  it('is announced on Sign-in and held until after it', async () => {
+    const user = await createTestUser();
+    setLaunchUrl((await createTestInvite()).link);
+    await renderApp();
+    await screen.findByText(/You have an invite/);
+    await fillField('Email', user.email);
+    await fillField('Password', user.password);
+    await pressButton('Sign in');
+    expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
+  });
+
+  it('succeeds when sign-up has already accepted the invite', async () => {
+    const email = createUniqueEmail();
+    setLaunchUrl((await createTestInvite(email)).link);
+    await renderApp({ user: await createTestUser({ email }) });
+    expect(await screen.findByText('You’re in')).toBeOnTheScreen();
+  });
+
+  it('joins on retry after a timeout', async () => {
+    const { link } = await createTestInvite();
+    await renderEmptyList();
+    setNetworkState('responseTimeout');
+    openDeepLink(link);
+    await screen.findByText(/This is taking too long/);
+    setNetworkState('online');
+    await pressButton('Try again');
+    expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
+  });
+
+  it('reports an unknown token', async () => {
+    await renderEmptyList();
+    openDeepLink('app.kabino://invite/unknown');
+    expect(await screen.findByText(/This invite has expired/)).toBeOnTheScreen();
+  });
+});
