@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, Ref } from 'react';
+import type { PropsWithChildren, ReactElement, RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -11,7 +11,7 @@ import { PullToRefresh } from './PullToRefresh';
 
 export interface ScreenProps extends PropsWithChildren {
   onRefresh?: () => Promise<unknown>;
-  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollViewRef?: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
 /** The scrolling body of a screen that has a navigation header. */

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
+import { getPropertyPrefix } from '../offline/accountStorage';
 import { useCurrentUser } from '../store/session';
 import { useToast } from '../store/toast';
 import { useErrorMessage } from './useErrorMessage';
@@ -21,7 +22,7 @@ export function useChecklist(propertyId: string, checklistName: string): Checkli
   const toast = useToast();
   const getErrorMessage = useErrorMessage();
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
-  const storageKey = `account/${user.id}/property/${propertyId}/checklist/${checklistName}`;
+  const storageKey = `${getPropertyPrefix(user.id, propertyId)}checklist/${checklistName}`;
 
   useEffect(() => {
     loadCheckedIds(storageKey)

@@ -43,7 +43,11 @@ export function AppNavigator(): ReactElement {
         component={PropertyListScreen}
         options={{ headerShown: false }}
       />
-      <Stack.Screen name="Setup" component={SetupScreen} options={{ headerShown: false }} />
+      <Stack.Screen
+        name="Setup"
+        component={SetupScreen}
+        options={{ headerShown: false, headerLeft: undefined }}
+      />
       <Stack.Screen name="Calendar" component={CalendarScreen} options={{ headerShown: false }} />
       <Stack.Screen name="Year" component={YearScreen} />
       <Stack.Screen name="HouseInfo" component={HouseInfoScreen} options={{ headerShown: false }} />

@@ -98,7 +98,12 @@ function HouseInfo({ property, onRefresh }: HouseInfoProps): ReactElement {
 function Shortcuts({ onSelect }: { onSelect: (name: HouseSectionName) => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.shortcuts}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.shortcuts}
+      contentContainerStyle={styles.shortcutsContent}
+    >
       {SHORTCUT_SECTION_NAMES.map((name) => (
         <Chip
           key={name}
@@ -108,7 +113,7 @@ function Shortcuts({ onSelect }: { onSelect: (name: HouseSectionName) => void })
           onPress={() => onSelect(name)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -116,5 +121,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   body: { gap: spacing.lg, padding: spacing.lg },
   heading: { gap: spacing.sm },
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  shortcuts: { marginHorizontal: -spacing.lg },
+  shortcutsContent: { gap: 6, paddingHorizontal: spacing.lg },
 });

@@ -30,9 +30,9 @@ function createFactsSchema(t: TFunction): z.ZodType<HouseSectionFields, FactsVal
   return z
     .object({
       address: trimBefore(shape.address),
-      sizeSqm: z.preprocess(parseDecimal, shape.sizeSqm),
-      rooms: z.preprocess((count: number) => count || null, shape.rooms),
-      bedrooms: z.preprocess((count: number) => count || null, shape.bedrooms),
+      sizeSqm: z.preprocess(parseDecimal, shape.sizeSqm.unwrap()),
+      rooms: z.preprocess((count: number) => count || null, shape.rooms.unwrap()),
+      bedrooms: z.preprocess((count: number) => count || null, shape.bedrooms.unwrap()),
       heating: trimBefore(shape.heating),
       amenities: shape.amenities.unwrap(),
       customAmenity: z.preprocess(

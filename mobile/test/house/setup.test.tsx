@@ -1,0 +1,192 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { getProperty, listInvites, listProperties } from '../../src/api/generated';
+import { TIME_ZONE } from '../support/dates';
+import { createTestUser, createUniqueEmail } from '../support/factories';
+import { fillField, pressButton } from '../support/interactions';
+import { setNetworkState } from '../support/network';
+import { stubPickedImages } from '../support/pickers';
+import { renderApp } from '../support/renderApp';
+
+function findStep(position: number) {
+  return screen.findByText(`Step ${position} of 4`);
+}
+
+function findCalendar() {
+  return screen.findByRole('button', { name: 'House info' });
+}
+
+/** Opens the setup of a new account, and skips to step `position` with the name Solbakken. */
+async function renderSetup(position: number) {
+  const user = await createTestUser();
+  const { client } = user;
+  const { dialog } = await renderApp({ user });
+  await pressButton('Add your first property');
+  if (position > 1) await fillField('Property name', 'Solbakken');
+  for (let nextPosition = 2; nextPosition <= position; nextPosition++) {
+    await pressButton(nextPosition === 2 ? 'Next' : 'Skip');
+    await findStep(nextPosition);
+  }
+
+  async function fetchProperties() {
+    const { data } = await listProperties({ client });
+    return Promise.all(
+      data.map(async ({ id }) => ({
+        ...(await getProperty({ client, path: { id } })).data,
+        invites: (await listInvites({ client, query: { propertyId: id } })).data,
+      })),
+    );
+  }
+  return { dialog, fetchProperties };
+}
+
+test('acceptance check 1: a name alone opens the calendar, with empty, editable house info', async () => {
+  await renderSetup(4);
+  await pressButton('Finish');
+  await findCalendar();
+  expect(screen.getByRole('button', { name: 'Solbakken' })).toBeOnTheScreen();
+
+  await pressButton('House info');
+  expect(await screen.findAllByText('Nothing here yet')).toHaveLength(6);
+  expect(screen.getByText(/No photos yet/)).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Edit / })).toHaveLength(7);
+});
+
+test('requires a name', async () => {
+  await renderSetup(1);
+  await fillField('Property name', '  ');
+  await pressButton('Next');
+  expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Skip' })).toBeNull();
+});
+
+test("uses the device's time zone", async () => {
+  const { fetchProperties } = await renderSetup(2);
+  expect(await fetchProperties()).toMatchObject([{ timezone: TIME_ZONE }]);
+});
+
+test('renames the same property after going back', async () => {
+  const { fetchProperties } = await renderSetup(2);
+  await pressButton('Back');
+  await fillField('Property name', 'Fjellro');
+  await pressButton('Next');
+  await screen.findByText('Where is Fjellro?');
+  expect(await fetchProperties()).toMatchObject([{ name: 'Fjellro' }]);
+});
+
+test('renames the same property after a lost response', async () => {
+  const { fetchProperties } = await renderSetup(1);
+  await fillField('Property name', 'Solbakken');
+  setNetworkState('responseTimeout');
+  await pressButton('Next');
+  await screen.findByText(/taking too long/);
+  setNetworkState('online');
+  await fillField('Property name', 'Fjellro');
+  await pressButton('Next');
+  await findStep(2);
+  expect(await fetchProperties()).toMatchObject([{ name: 'Fjellro' }]);
+});
+
+test('saves the address and key facts', async () => {
+  const { fetchProperties } = await renderSetup(2);
+  await fillField('Address', 'Solbakkvegen 12');
+  await fillField('Size in square metres', '84,5');
+  await pressButton('Rooms: more');
+  await pressButton(/Heating/);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Wood' }));
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Sauna' }));
+  await pressButton('Add your own');
+  await fillField('What else is there?', 'Kayak');
+  await pressButton('Add');
+  await screen.findByRole('checkbox', { name: 'Kayak', checked: true });
+  await pressButton('Next');
+  await findStep(3);
+  expect(await fetchProperties()).toMatchObject([
+    {
+      address: 'Solbakkvegen 12',
+      sizeSqm: 84.5,
+      rooms: 1,
+      bedrooms: null,
+      heating: 'Wood',
+      amenities: ['Sauna', 'Kayak'],
+    },
+  ]);
+});
+
+test('keeps unsaved facts while the user goes back a step', async () => {
+  await renderSetup(2);
+  await fillField('Address', 'Solbakkvegen 12');
+  await pressButton('Back');
+  await findStep(1);
+  await pressButton('Next');
+  expect(await screen.findByDisplayValue('Solbakkvegen 12')).toBeOnTheScreen();
+});
+
+test("goes back one step with Android's back button", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderSetup(3);
+  act(() => addListener.mock.calls.forEach(([type, listener]) => listener({ type, timeStamp: 0 })));
+  expect(await findStep(2)).toBeOnTheScreen();
+});
+
+test('lists the property after the setup is left early', async () => {
+  const { dialog } = await renderSetup(2);
+  await pressButton('Back');
+  await findStep(1);
+  await pressButton('Back');
+  await dialog.pressConfirm();
+  expect(await screen.findByRole('button', { name: /Solbakken/ })).toBeOnTheScreen();
+});
+
+test('returns to a failed upload instead of finishing', async () => {
+  const { dialog } = await renderSetup(3);
+  stubPickedImages(1);
+  setNetworkState('timeout');
+  await pressButton('Add photos');
+  await screen.findByText(/taking too long/);
+  setNetworkState('online');
+  await pressButton('Next');
+  await pressButton('Finish');
+  await dialog.pressCancel();
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('saves the booking window on Finish', async () => {
+  const { fetchProperties } = await renderSetup(4);
+  fireEvent.press(screen.getByText('6 months'));
+  await pressButton('Finish');
+  await findCalendar();
+  expect(await fetchProperties()).toMatchObject([{ bookingWindowMonths: 6 }]);
+});
+
+test('lists a sent invite', async () => {
+  const email = createUniqueEmail();
+  await renderSetup(4);
+  await fillField('Email', email);
+  await pressButton('Send invite');
+  expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+test('invites an address that was typed but not sent on Finish', async () => {
+  const email = createUniqueEmail();
+  const { fetchProperties } = await renderSetup(4);
+  await fillField('Email', email);
+  fireEvent.press(screen.getByRole('radio', { name: /Maintainer/ }));
+  await pressButton('Finish');
+  await findCalendar();
+  expect(await fetchProperties()).toMatchObject([{ invites: [{ email, role: 'maintainer' }] }]);
+});
+
+test('does not finish with a malformed address', async () => {
+  await renderSetup(4);
+  await fillField('Email', 'ole@');
+  await pressButton('Finish');
+  expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
+});
+
+test('asks before Skip drops a typed address', async () => {
+  const { dialog } = await renderSetup(4);
+  await fillField('Email', 'ole@example.com');
+  await pressButton('Skip');
+  expect((await dialog.findDialog()).title).toBe('Skip without inviting ole@example.com?');
+});
