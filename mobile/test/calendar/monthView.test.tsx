@@ -1,0 +1,90 @@
+import { act, screen } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import {
+  findDay,
+  getNextMonthDate,
+  getNextMonthRange,
+  openNextMonth,
+  swipeToMonth,
+} from '../support/calendar';
+import { getDateFromToday, getDateInMonth } from '../support/dates';
+import { createOwnerWithProperty, createTestStay } from '../support/factories';
+import { pressButton } from '../support/interactions';
+import { listRequests } from '../support/network';
+
+function findMonthHeading(date: string) {
+  return screen.findByRole('heading', { name: format(parseISO(date), 'MMMM yyyy') });
+}
+
+test('changes the month without a swipe', async () => {
+  const { owner } = await createOwnerWithProperty();
+  await openNextMonth(owner);
+
+  await pressButton('Next month');
+
+  expect(await findMonthHeading(getDateInMonth(2, 1))).toBeOnTheScreen();
+});
+
+test('returns to the current month with Today', async () => {
+  const { owner } = await createOwnerWithProperty();
+  await openNextMonth(owner);
+
+  await pressButton('Today');
+
+  expect(await findMonthHeading(getDateFromToday(0))).toBeOnTheScreen();
+});
+
+test('makes no request for a swipe within a year', async () => {
+  const { owner } = await createOwnerWithProperty();
+  const year = getNextMonthDate(1).slice(0, 4);
+  await openNextMonth(owner);
+  await swipeToMonth(`${year}-06-01`);
+  const requestCount = listRequests().length;
+
+  await swipeToMonth(`${year}-07-01`);
+
+  expect(listRequests()).toHaveLength(requestCount);
+});
+
+test('marks the stay in progress as "Here now"', async () => {
+  const { owner, property } = await createOwnerWithProperty();
+  await createTestStay(owner, property, { startDate: getDateFromToday(0) });
+
+  await openNextMonth(owner);
+
+  expect(await screen.findByText('Here now')).toBeOnTheScreen();
+});
+
+test('labels seven nights of an owner as "Owner week"', async () => {
+  const { owner, property } = await createOwnerWithProperty();
+  await createTestStay(owner, property, getNextMonthRange(5, 12));
+
+  await openNextMonth(owner);
+
+  expect(await screen.findByText('IB Ingrid · Owner week')).toBeOnTheScreen();
+});
+
+test('refetches when the user returns from another screen', async () => {
+  const { owner, property } = await createOwnerWithProperty();
+  await openNextMonth(owner);
+  await pressButton('Settings');
+  await createTestStay(owner, property, getNextMonthRange(5, 8));
+
+  await pressButton('Back');
+
+  expect(await findDay(getNextMonthDate(5), 'booked, Ingrid Berg')).toBeOnTheScreen();
+});
+
+test('refetches every 30 seconds', async () => {
+  const { owner, property } = await createOwnerWithProperty();
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  await openNextMonth(owner);
+  await createTestStay(owner, property, getNextMonthRange(5, 8));
+
+  const [runPoll] = setIntervalSpy.mock.calls.find(([, delayMs]) => delayMs === 30_000)!;
+  setIntervalSpy.mockRestore();
+  act(() => runPoll());
+
+  expect(await findDay(getNextMonthDate(5), 'booked, Ingrid Berg')).toBeOnTheScreen();
+});
