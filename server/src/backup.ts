@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { createBackup } from './services/backup.js';
 
 const dataDirectory = process.env.DATA_DIRECTORY;
@@ -8,7 +9,7 @@ if (!dataDirectory || !outputDirectory) {
 }
 
 const { missingPhotoIds } = await createBackup(dataDirectory, outputDirectory);
-process.stdout.write(`Backup written to ${outputDirectory}\n`);
+process.stdout.write(`Backup written to ${path.resolve(outputDirectory)}\n`);
 if (missingPhotoIds.length > 0) {
   process.stderr.write(`Omitted photos whose files are missing: ${missingPhotoIds.join(', ')}\n`);
   process.exitCode = 1;

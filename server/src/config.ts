@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const httpUrlSchema = z.url({ protocol: /^https?$/, abort: true }).refine((url) => {
+  const { username, password } = new URL(url);
+  return !username && !password;
+}, 'Must not contain credentials');
 
 const environmentSchema = z.object({
   PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/$/, '')),

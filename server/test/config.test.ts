@@ -25,6 +25,7 @@ describe('loadConfig', () => {
     ['PORT', '65536'],
     ['TRUST_PROXY', 'true'],
     ['PUSH_RELAY_URL', 'relay'],
+    ['PUSH_RELAY_URL', 'https://user:password@relay.example/api/push'],
     ['RATE_LIMIT_PER_MINUTE', '0'],
     ['LOG_LEVEL', 'verbose'],
   ])('rejects %s=%s', (name, value) => {
