@@ -167,6 +167,12 @@ describe('leaving', () => {
     },
   );
 
+  test('shows a confirmation, not the error for a lost membership', async () => {
+    await leaveAsViewer('Members');
+
+    expect(screen.getByRole('status')).toHaveTextContent('You left Solbakken');
+  });
+
   test('does not request the property again', async () => {
     const property = await leaveAsViewer('Members');
 

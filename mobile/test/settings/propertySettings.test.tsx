@@ -156,6 +156,7 @@ describe('deletion', () => {
     await pressButton('Delete for everyone');
 
     expect(await screen.findByText('Add your first property')).toBeOnTheScreen();
+    expect(screen.getByRole('status')).toHaveTextContent('Solbakken was deleted');
     expect((await listProperties({ client: owner.client })).data).toEqual([]);
   });
 });
