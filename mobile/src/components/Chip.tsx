@@ -14,6 +14,8 @@ interface ChipProps {
   icon?: IconName;
   iconColor?: ColorName;
   disabled?: boolean;
+  /** Shares the width of its row with the other chips, and needs less padding to fit. */
+  stretch?: boolean;
 }
 
 /** The touch target includes the space between rows of chips, so a wrapping row needs no `rowGap`. */
@@ -24,6 +26,7 @@ export function Chip({
   icon,
   iconColor,
   disabled,
+  stretch,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = useCardColor();
@@ -36,9 +39,16 @@ export function Chip({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, stretch && styles.stretchedTarget]}
     >
-      <View style={[styles.chip, { backgroundColor }, selected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          { backgroundColor },
+          selected && styles.selected,
+          stretch && styles.stretchedChip,
+        ]}
+      >
         {iconName && <Icon name={iconName} size={16} color={iconColor ?? color} />}
         <Text variant="callout" weight="medium" color={color} style={styles.label}>
           {label}
@@ -61,6 +71,8 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedChip: { justifyContent: 'center', paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.accent },
   label: { flexShrink: 1 },
 }));

@@ -5,8 +5,8 @@ import { z } from 'zod';
 import type { Property } from '../../api/generated';
 import { zUpdateHouseInfoRequest } from '../../api/generated/zod.gen';
 import { FormTextField } from '../../components/FormTextField';
+import { Hint } from '../../components/Hint';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
 import { useHouseSectionEditor, type HouseSectionFields } from '../../hooks/useHouseSectionEditor';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { trimBefore } from '../../lib/validation';
@@ -49,22 +49,21 @@ function HouseTextForm({ property, field }: HouseTextFormProps): ReactElement {
 
   return (
     <SectionForm name={field} form={form} editor={editor}>
-      <Section hint={isChecklistSection(field) ? t('house.checklist.hint') : undefined}>
-        <RowGroup>
-          <FormTextField
-            control={form.control}
-            name="text"
-            label={t(`house.sections.${field}`)}
-            placeholder={t(`house.suggestions.${field}`)}
-            autoFocus
-            multiline
-            scrollEnabled={false}
-            style={styles.input}
-          />
-        </RowGroup>
-      </Section>
+      {isChecklistSection(field) && <Hint>{t('house.checklist.hint')}</Hint>}
+      <RowGroup>
+        <FormTextField
+          control={form.control}
+          name="text"
+          label={t(`house.sections.${field}`)}
+          placeholder={t(`house.suggestions.${field}`)}
+          autoFocus
+          multiline
+          scrollEnabled={false}
+          style={styles.input}
+        />
+      </RowGroup>
     </SectionForm>
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 200 } });
+const styles = StyleSheet.create({ input: { minHeight: 280 } });

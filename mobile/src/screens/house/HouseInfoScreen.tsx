@@ -72,7 +72,12 @@ function HouseInfo({ property, onRefresh }: HouseInfoProps): ReactElement {
           setIsHeroVisible(nativeEvent.contentOffset.y < bodyScrollOffset)
         }
       >
-        <HouseHero property={property} height={heroHeight} />
+        {/* The key returns the hero to the cover when the photos change. */}
+        <HouseHero
+          key={property.photos.map(({ id }) => id).join()}
+          property={property}
+          height={heroHeight}
+        />
         <View style={[styles.body, { paddingBottom: insets.bottom + spacing.xl }]}>
           <View style={styles.heading}>
             <Text selectable role="heading" variant="title">
@@ -98,22 +103,18 @@ function HouseInfo({ property, onRefresh }: HouseInfoProps): ReactElement {
 function Shortcuts({ onSelect }: { onSelect: (name: HouseSectionName) => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.shortcuts}
-      contentContainerStyle={styles.shortcutsContent}
-    >
+    <View style={styles.shortcuts}>
       {SHORTCUT_SECTION_NAMES.map((name) => (
         <Chip
           key={name}
+          stretch
           label={t(`house.shortcuts.${name}`)}
           icon={SECTION_ICONS[name].icon}
           iconColor={tones[SECTION_ICONS[name].tone].foreground}
           onPress={() => onSelect(name)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
@@ -121,6 +122,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   body: { gap: spacing.lg, padding: spacing.lg },
   heading: { gap: spacing.sm },
-  shortcuts: { marginHorizontal: -spacing.lg },
-  shortcutsContent: { gap: 6, paddingHorizontal: spacing.lg },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
