@@ -22,6 +22,7 @@ test('sign-in without providers', async ({ page, t, capture }) => {
   await page.goto('/');
   await expect(page.getByText(t('auth.tagline'))).toBeVisible();
   await capture('auth-sign-in-no-providers');
+  await expect(page.getByText(t('auth.signIn.emailDivider'))).toBeHidden();
 });
 
 test('sign-in with an invite while the server is unreachable', async ({ page, t, capture }) => {

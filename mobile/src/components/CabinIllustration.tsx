@@ -28,7 +28,7 @@ export function CabinIllustration({ scene, style }: CabinIllustrationProps): Rea
       <Svg width="100%" height="100%" viewBox="0 0 390 260" preserveAspectRatio="xMidYMax slice">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.15" stopColor={colors.zenith} />
+            <Stop offset="0.25" stopColor={colors.zenith} />
             <Stop offset="0.65" stopColor={colors.horizon} />
           </LinearGradient>
         </Defs>

@@ -71,7 +71,7 @@ describe('sign-in', () => {
     const user = await createTestUser();
     await renderApp();
     await screen.findByText('or with email');
-    setNetworkState('timeout');
+    setNetworkState('slow');
     await submitCredentials(user);
     await screen.findByText(TIMEOUT_MESSAGE);
     setNetworkState('online');
@@ -169,7 +169,7 @@ describe('session', () => {
 
   it('stays signed in after a timeout and loads on retry', async () => {
     const { owner } = await createOwnerWithProperty();
-    setNetworkState('timeout');
+    setNetworkState('slow');
     await renderApp({ user: owner });
     await screen.findByText(TIMEOUT_MESSAGE);
     setNetworkState('online');

@@ -51,7 +51,7 @@ describe('provider buttons', () => {
   });
 
   it('loads them on retry after a timeout', async () => {
-    setNetworkState('timeout');
+    setNetworkState('slow');
     await renderApp();
     await screen.findByText('Other ways to sign in could not be loaded.');
     setNetworkState('online');

@@ -9,9 +9,10 @@ import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
  * - `offline`: airplane mode, which NetInfo reports.
  * - `unreachable`: NetInfo reports a connection, but requests fail.
  * - `timeout`: requests time out, without delay, before they reach the server.
+ * - `slow`: like `timeout`, but the health probe is answered, so the app stays online.
  * - `responseTimeout`: the server handles each request, and its response times out.
  */
-type NetworkState = 'online' | 'offline' | 'unreachable' | 'timeout' | 'responseTimeout';
+type NetworkState = 'online' | 'offline' | 'unreachable' | 'timeout' | 'slow' | 'responseTimeout';
 
 const sendHttpRequest = axios.getAdapter('http');
 const netInfoHandlers = new Set<NetInfoChangeHandler>();
@@ -27,6 +28,8 @@ function getNetInfoState() {
 async function sendRequest(config: InternalAxiosRequestConfig) {
   const httpConfig = { ...config, proxy: false as const };
   if (networkState === 'online') return sendHttpRequest(httpConfig);
+  if (networkState === 'slow' && config.url?.endsWith('/health'))
+    return sendHttpRequest(httpConfig);
   if (networkState === 'offline' || networkState === 'unreachable') {
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   }

@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.lg,
+    marginTop: -spacing.sm,
   },
 });

@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   wordmark: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tagline: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
   // Keeps the tagline above the cabin's roof.
-  bottomSpacer: { flexGrow: 2, height: 96 },
+  bottomSpacer: { flexGrow: 2, height: 90 },
 });

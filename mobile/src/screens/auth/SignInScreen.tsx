@@ -43,7 +43,6 @@ const styles = StyleSheet.create({
   form: {
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.xl,
   },
 });
