@@ -7,6 +7,8 @@ import { Text } from './Text';
 
 interface SheetHeaderProps extends PropsWithChildren {
   title: string;
+  /** Truncates the title, which otherwise wraps. */
+  titleLineCount?: number;
   subtitle?: string;
   leading?: ReactNode;
   onClose: () => void;
@@ -15,6 +17,7 @@ interface SheetHeaderProps extends PropsWithChildren {
 /** `children` go below the title, for a subtitle that is more than text. */
 export function SheetHeader({
   title,
+  titleLineCount,
   subtitle,
   leading,
   onClose,
@@ -25,7 +28,7 @@ export function SheetHeader({
     <View style={styles.header}>
       {leading}
       <View style={styles.labels}>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" numberOfLines={titleLineCount}>
           {title}
         </Text>
         {!!subtitle && (

@@ -17,3 +17,8 @@ export function getStayLabel(stay: LabelledStay, t: TFunction): string {
 export function getCalendarLabel(stay: LabelledStay, t: TFunction): string {
   return stay.kind === 'booked' ? getGuestLabel(stay, t) : getStayLabel(stay, t);
 }
+
+/** The title, else the guest's name, else "Booked" or "Blocked". Never an email address. */
+export function getPublicStayLabel(stay: LabelledStay, t: TFunction): string {
+  return stay.title ?? stay.guestName ?? t(`stays.kinds.${stay.kind}`);
+}

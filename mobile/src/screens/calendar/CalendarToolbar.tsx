@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme';
+import { FeedResetBanner } from '../sharing/FeedResetBanner';
 import { PillButton, PillGroup } from './Pill';
 
 /** Without a property it only leads back. */
@@ -49,6 +50,7 @@ export const CalendarToolbar = memo(function CalendarToolbar({
         )}
       </View>
       <OfflineBanner />
+      {property && <FeedResetBanner property={property} withAction />}
     </View>
   );
 });

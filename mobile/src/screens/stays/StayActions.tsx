@@ -12,6 +12,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getStayLabel } from '../../lib/stayLabels';
 import { useToast } from '../../store/toast';
+import { DownloadInviteButton } from '../sharing/DownloadInviteButton';
 
 interface StayActionsProps {
   stay: Stay;
@@ -53,6 +54,7 @@ export function StayActions({ stay, property, onDeleted }: StayActionsProps): Re
   return (
     <>
       <RequestError error={deletion.error} onRetry={deleteStay} />
+      <DownloadInviteButton stay={stay} property={property} />
       {property.permissions.includes('editStays') && (
         <>
           <ButtonRow>

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Property, Stay } from '../../api/generated';
+import { Button } from '../../components/Button';
+import { getInviteFileName, serializeInvite } from '../../lib/calendarInvite';
+import { getPublicStayLabel } from '../../lib/stayLabels';
+import { useGateways } from '../../store/gateways';
+import { useToast } from '../../store/toast';
+
+interface DownloadInviteButtonProps {
+  stay: Stay;
+  property: Property;
+}
+
+export function DownloadInviteButton({ stay, property }: DownloadInviteButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { share } = useGateways();
+  const { showError } = useToast();
+
+  function shareInvite(): void {
+    const content = serializeInvite({
+      stay,
+      summary: t('sharing.invite.summary', {
+        property: property.name,
+        stay: getPublicStayLabel(stay, t),
+      }),
+      location: property.address ?? property.name,
+      createdAt: new Date(),
+    });
+    share
+      .shareCalendarFile({ fileName: getInviteFileName(property.name, stay.startDate), content })
+      .catch(() => showError(t('sharing.invite.failed')));
+  }
+
+  return (
+    <Button icon="download-outline" label={t('sharing.invite.download')} onPress={shareInvite} />
+  );
+}
