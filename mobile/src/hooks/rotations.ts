@@ -35,6 +35,9 @@ export function useRotationPreview(
       : skipToken,
     placeholderData: request ? keepPreviousData : undefined,
     gcTime: 0,
+    // The weeks must not change unnoticed before the commit, which reports any difference.
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
   });
 }
 
