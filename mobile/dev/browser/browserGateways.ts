@@ -3,8 +3,9 @@ import type { FakePushGateway } from '../FakePushGateway';
 import { browserDialogGateway } from './browserDialogGateway';
 import { browserPhotoCache } from './browserPhotoCache';
 import { browserShareGateway } from './browserShareGateway';
-import { browserTokenStorage } from './browserTokenStorage';
+import { createBrowserTokenStorage } from './browserTokenStorage';
 import { browserUploadGateway } from './browserUploadGateway';
+import { storageKeys } from './storageKeys';
 import './preview.css';
 
 /** Simulates a visit to the system settings and the return to the app. */
@@ -25,9 +26,10 @@ export function createBrowserGateways(push: FakePushGateway): Gateways {
     dialog: browserDialogGateway,
     photoCache: browserPhotoCache,
     push,
+    revocationStorage: createBrowserTokenStorage(storageKeys.revocationToken),
     share: browserShareGateway,
     systemSettings: { openSettings: () => simulateSystemSettings(push) },
-    tokenStorage: browserTokenStorage,
+    tokenStorage: createBrowserTokenStorage(storageKeys.sessionToken),
     upload: browserUploadGateway,
   };
 }

@@ -1,8 +1,9 @@
 import type { TokenStorage } from '../../src/gateways/TokenStorage';
-import { storageKeys } from './storageKeys';
 
-export const browserTokenStorage: TokenStorage = {
-  getToken: async () => localStorage.getItem(storageKeys.sessionToken),
-  setToken: async (token) => localStorage.setItem(storageKeys.sessionToken, token),
-  deleteToken: async () => localStorage.removeItem(storageKeys.sessionToken),
-};
+export function createBrowserTokenStorage(key: string): TokenStorage {
+  return {
+    getToken: async () => localStorage.getItem(key),
+    setToken: async (token) => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
+  };
+}

@@ -2,4 +2,5 @@
 export const storageKeys = {
   apiUrl: 'preview.apiUrl',
   sessionToken: 'preview.sessionToken',
+  revocationToken: 'preview.revocationToken',
 };

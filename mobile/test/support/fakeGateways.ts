@@ -68,6 +68,7 @@ export function createFakeGateways() {
     dialog: new FakeDialogGateway(),
     photoCache: new InMemoryPhotoCache(),
     push: new FakePushGateway(),
+    revocationStorage: new InMemoryTokenStorage(),
     share: new FakeShareGateway(),
     systemSettings: { openSettings: jest.fn(async () => {}) },
     tokenStorage: new InMemoryTokenStorage(),
