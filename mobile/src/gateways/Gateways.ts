@@ -11,6 +11,8 @@ export interface Gateways {
   dialog: DialogGateway;
   photoCache: PhotoCache;
   push: PushGateway;
+  /** Holds the token of a signed-out session until the server has revoked it. */
+  revocationStorage: TokenStorage;
   share: ShareGateway;
   systemSettings: SystemSettingsGateway;
   tokenStorage: TokenStorage;

@@ -19,6 +19,7 @@ import { queries } from '../api/queries';
 import { changeLanguage } from '../i18n/i18n';
 import { useCurrentUser, useSession } from '../store/session';
 import { useToast } from '../store/toast';
+import { useUnregisterPush } from './pushRegistration';
 import { useIsOnline } from './useIsOnline';
 
 /**
@@ -52,14 +53,18 @@ export function useUpdateAccount(): UseMutationResult<User, Error, UpdateAccount
   });
 }
 
-/** Ends the session on this device even if the server cannot revoke its token. */
+/** Ends the session on this device even if the server cannot revoke its token yet. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { endSession } = useSession();
+  const { deferRevocation, endSession } = useSession();
+  const unregisterPush = useUnregisterPush();
   const isOnline = useIsOnline();
   return useMutation({
     mutationFn: async () => {
-      if (isOnline) await signOut();
+      if (!isOnline) return deferRevocation();
+      await unregisterPush();
+      await signOut();
     },
+    onError: deferRevocation,
     onSettled: endSession,
   });
 }

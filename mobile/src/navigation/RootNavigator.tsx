@@ -4,6 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { ToastProvider } from '../components/ToastProvider';
+import { OfflineSync } from '../offline/OfflineSync';
+import { PushListener } from '../screens/push/PushListener';
 import { InviteLinkProvider } from '../store/InviteLinkProvider';
 import { PaletteContext } from '../store/palette';
 import { QueryProvider } from '../store/QueryProvider';
@@ -26,6 +28,8 @@ export function RootNavigator(): ReactElement {
           <QueryProvider key={user?.id}>
             <NavigationContainer theme={theme} onReady={SplashScreen.hide}>
               {user ? <AppNavigator /> : <AuthNavigator />}
+              {user && <OfflineSync />}
+              {user && <PushListener />}
             </NavigationContainer>
           </QueryProvider>
         </InviteLinkProvider>

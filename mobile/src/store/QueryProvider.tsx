@@ -1,11 +1,28 @@
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { AppState } from 'react-native';
 import { createQueryClient } from '../api/queryClient';
+import { monitorConnectivity } from '../offline/connectivity';
+import { persistQueries, restoreQueries } from '../offline/queryPersistence';
+import { useSession } from './session';
 
-/** Holds the server state of one account. Give it the user's id as its `key`. */
+/**
+ * Holds the server state of one account, and renders its children once the stored copy is restored.
+ * Give it the user's id as its `key`.
+ */
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
+  const userId = useSession().user?.id;
   const [queryClient] = useState(createQueryClient);
+  const [isRestored, setIsRestored] = useState(!userId);
+
+  // A layout effect, so that it runs before the children's first requests.
+  useLayoutEffect(() => monitorConnectivity(), []);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) =>
@@ -14,5 +31,14 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
     return () => subscription.remove();
   }, []);
 
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  useEffect(() => {
+    if (userId) void restoreQueries(queryClient, userId).then(() => setIsRestored(true));
+  }, [queryClient, userId]);
+
+  useEffect(() => {
+    if (!userId || !isRestored) return;
+    return persistQueries(queryClient, userId);
+  }, [queryClient, userId, isRestored]);
+
+  return <QueryClientProvider client={queryClient}>{isRestored && children}</QueryClientProvider>;
 }

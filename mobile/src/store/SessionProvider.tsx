@@ -9,15 +9,18 @@ import {
 import { onSessionRejected, setSessionToken } from '../api/client';
 import type { Session, User } from '../api/generated';
 import { changeLanguage } from '../i18n/i18n';
+import { deleteAccountData } from '../offline/accountStorage';
 import { useGateways } from './gateways';
 import { SessionContext, type SessionStore } from './session';
+import { scheduleRevocation } from './sessionRevocation';
 import { deleteSession, loadSession, saveSession, saveUser } from './sessionStorage';
 
 /** Renders nothing until the stored session has been read, which needs no network. */
 export function SessionProvider({ children }: PropsWithChildren): ReactElement | null {
-  const { tokenStorage } = useGateways();
+  const { photoCache, revocationStorage, tokenStorage } = useGateways();
   const [isRestored, setIsRestored] = useState(false);
-  const [user, setUser] = useState<User | null>(null);
+  // Undefined while the stored session is unread or unreadable, which must not delete any data.
+  const [user, setUser] = useState<User | null>();
   const [hasExpired, setHasExpired] = useState(false);
 
   const applySession = useCallback((session: Session | null) => {
@@ -28,7 +31,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
 
   const store = useMemo<SessionStore>(
     () => ({
-      user,
+      user: user ?? null,
       hasExpired,
       startSession: async (session) => {
         await saveSession(tokenStorage, session);
@@ -44,8 +47,12 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
         applySession(null);
         await deleteSession(tokenStorage);
       },
+      deferRevocation: async () => {
+        const token = await tokenStorage.getToken();
+        if (token) await revocationStorage.setToken(token);
+      },
     }),
-    [user, hasExpired, tokenStorage, applySession],
+    [user, hasExpired, revocationStorage, tokenStorage, applySession],
   );
 
   useEffect(() => {
@@ -63,6 +70,16 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
       }),
     [store],
   );
+
+  useEffect(() => scheduleRevocation(revocationStorage), [revocationStorage]);
+
+  // An effect runs after the signed-in tree has unmounted, so nothing writes the data again.
+  useEffect(() => {
+    if (user !== null) return;
+    deleteAccountData(photoCache).catch((error: unknown) =>
+      console.warn('Deleting the cached account data failed', error),
+    );
+  }, [user, photoCache]);
 
   return isRestored ? <SessionContext value={store}>{children}</SessionContext> : null;
 }

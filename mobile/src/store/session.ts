@@ -7,8 +7,10 @@ export interface SessionStore {
   hasExpired: boolean;
   startSession: (session: Session) => Promise<void>;
   updateUser: (user: User) => Promise<void>;
-  /** Deletes the session on this device. Revoking it on the server is the caller's job. */
+  /** Deletes the session and its cached data on this device. Revoking it on the server is the caller's job. */
   endSession: () => Promise<void>;
+  /** Revokes the session once the server is reachable. Call it before `endSession`. */
+  deferRevocation: () => Promise<void>;
 }
 
 export const SessionContext = createContext<SessionStore | null>(null);

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { registerDeviceToken, unregisterDeviceToken } from '../../api/generated';
-import type { DeviceToken, PushGateway, PushPermission } from '../PushGateway';
+import type { DeviceToken, PushGateway, PushPayload, PushPermission } from '../PushGateway';
 
 /** The server names this channel in every Android message. */
 const CHANNEL_ID = 'stays';
@@ -15,8 +15,12 @@ const payloadSchema = z.object({
   startDate: z.iso.date(),
 });
 
+/** Android can deliver the tap that started the app twice. */
+const handledTapIds = new Set<string>();
+
 function parsePermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
-  if (status.granted) return 'granted';
+  const isProvisional = status.ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+  if (status.granted || isProvisional) return 'granted';
   return status.canAskAgain ? 'undetermined' : 'denied';
 }
 
@@ -32,6 +36,29 @@ async function createAndroidChannel(): Promise<void> {
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
+
+function deliverTap(
+  { notification }: Notifications.NotificationResponse,
+  handler: (payload: PushPayload) => void,
+): void {
+  Notifications.clearLastNotificationResponse();
+  // A notification that replaces another one reuses its identifier.
+  const tapId = `${notification.request.identifier}/${notification.date}`;
+  if (handledTapIds.has(tapId)) return;
+  handledTapIds.add(tapId);
+  const payload = payloadSchema.safeParse(notification.request.content.data);
+  if (payload.success) handler(payload.data);
+}
+
+/** Without a handler, a notification that arrives in the foreground is not shown. */
+const foregroundHandler: Notifications.NotificationHandler = {
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+};
 
 export const expoPush: PushGateway = {
   getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
@@ -62,10 +89,15 @@ export const expoPush: PushGateway = {
   },
 
   onOpen(handler) {
-    const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
-      const payload = payloadSchema.safeParse(response.notification.request.content.data);
-      if (payload.success) handler(payload.data);
-    });
-    return () => subscription.remove();
+    Notifications.setNotificationHandler(foregroundHandler);
+    const subscription = Notifications.addNotificationResponseReceivedListener((response) =>
+      deliverTap(response, handler),
+    );
+    const pendingResponse = Notifications.getLastNotificationResponse();
+    if (pendingResponse) deliverTap(pendingResponse, handler);
+    return () => {
+      subscription.remove();
+      Notifications.setNotificationHandler(null);
+    };
   },
 };

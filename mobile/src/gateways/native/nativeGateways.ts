@@ -3,7 +3,7 @@ import type { Gateways } from '../Gateways';
 import { expoPush } from './expoPush';
 import { fileSystemPhotoCache } from './fileSystemPhotoCache';
 import { fileUriUpload } from './fileUriUpload';
-import { secureTokenStorage } from './secureTokenStorage';
+import { secureRevocationStorage, secureTokenStorage } from './secureTokenStorage';
 import { systemDialog } from './systemDialog';
 import { systemShareSheet } from './systemShareSheet';
 
@@ -11,6 +11,7 @@ export const nativeGateways: Gateways = {
   dialog: systemDialog,
   photoCache: fileSystemPhotoCache,
   push: expoPush,
+  revocationStorage: secureRevocationStorage,
   share: systemShareSheet,
   systemSettings: { openSettings: () => Linking.openSettings() },
   tokenStorage: secureTokenStorage,

@@ -11,6 +11,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { getHiddenProps } from '../../lib/accessibility';
 import { getMonth, getYear } from '../../lib/dates';
 import { getLastTappedDate, selectDate, type Selection } from '../../lib/selection';
+import { PushOffer } from '../push/PushOffer';
 import { StayDetailSheet } from '../stays/StayDetailSheet';
 import { CalendarFooter } from './CalendarFooter';
 import { CalendarScrollView } from './CalendarScrollView';
@@ -89,6 +90,7 @@ export function PropertyCalendar({ property, month, stayId }: PropertyCalendarPr
             </Hint>
           )}
           <UpcomingStays property={property} onStayPress={openStay} />
+          <PushOffer property={property} />
         </CalendarScrollView>
         {!selection && <CalendarFooter propertyId={property.id} onMonthChange={showMonth} />}
       </View>

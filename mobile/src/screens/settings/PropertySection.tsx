@@ -7,6 +7,7 @@ import { SkeletonRows } from '../../components/SkeletonRows';
 import { usePropertyQuery } from '../../hooks/properties';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { LeavePropertySection } from '../members/LeavePropertySection';
 import { BookingWindowSection } from './BookingWindowSection';
 
@@ -15,6 +16,7 @@ export function PropertySection({ propertyId }: { propertyId: string }): ReactEl
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const propertyQuery = usePropertyQuery(propertyId);
+  useRefetchOnFocus(propertyQuery.refetch);
   const property = propertyQuery.data;
   if (!property)
     return <QueryFallback query={propertyQuery} skeleton={<SkeletonRows rowCount={2} />} />;

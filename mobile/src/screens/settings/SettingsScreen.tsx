@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import type { AppScreenProps } from '../../navigation/routes';
 import { useCurrentUser } from '../../store/session';
 import { spacing } from '../../theme';
+import { NotificationSettings } from '../push/NotificationSettings';
 import { AccountSection } from './AccountSection';
 import { PropertySection } from './PropertySection';
 
@@ -24,6 +25,7 @@ export function SettingsScreen({ navigation, route }: AppScreenProps<'Settings'>
         />
       </Card>
       {route.params && <PropertySection propertyId={route.params.propertyId} />}
+      <NotificationSettings />
       <AccountSection />
     </Screen>
   );

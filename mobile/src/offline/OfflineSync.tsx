@@ -1,0 +1,15 @@
+import { usePropertiesQuery } from '../hooks/properties';
+import { useLostPropertyCleanup, useLostPropertyExit } from './membershipLoss';
+import { usePrefetch } from './usePrefetch';
+
+/**
+ * Keeps the device's copy in step with the user's properties. It is a component so that its many
+ * query updates re-render no screen.
+ */
+export function OfflineSync(): null {
+  const propertiesQuery = usePropertiesQuery();
+  usePrefetch(propertiesQuery.data);
+  useLostPropertyExit(propertiesQuery);
+  useLostPropertyCleanup(propertiesQuery.data);
+  return null;
+}
