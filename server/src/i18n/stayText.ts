@@ -1,4 +1,4 @@
-import type { Locale } from './locales.js';
+import { messagesByLocale, type Locale } from './locales.js';
 import { getTranslator } from './translator.js';
 
 interface LabelledStay {
@@ -17,7 +17,8 @@ interface StayNotificationInput {
 
 /** Never contains an email address, since feeds and lock screens are read outside the app. */
 export function getStayLabel(locale: Locale, stay: LabelledStay): string {
-  return stay.title ?? stay.guestName ?? getTranslator(locale)(`stayKinds.${stay.kind}`);
+  // A feed labels thousands of stays, which would double its time if each went through i18next.
+  return stay.title ?? stay.guestName ?? messagesByLocale[locale].stayKinds[stay.kind];
 }
 
 export function formatStayNotification(

@@ -9,6 +9,7 @@ export const PROPERTY_NAMES = [
   'DURATION',
   'EXDATE',
   'EXRULE',
+  'METHOD',
   'RDATE',
   'RECURRENCE-ID',
   'RRULE',

@@ -1,16 +1,14 @@
 import { ApiError } from '../apiError.js';
 
-/** Returns the unfolded content lines of an iCalendar file. */
-export function decodeCalendar(file: Buffer): string[] {
+/** Returns the unfolded text of an iCalendar file, with LF line ends. */
+export function decodeCalendar(file: Buffer): string {
   // Exporters fold inside multi-byte characters, so unfolding works on bytes (latin1 keeps them).
   const unfolded = file
     .toString('latin1')
     .replace(/[\r\n]+/g, '\n')
     .replace(/\n[ \t]/g, '');
   try {
-    return new TextDecoder('utf-8', { fatal: true })
-      .decode(Buffer.from(unfolded, 'latin1'))
-      .split('\n');
+    return new TextDecoder('utf-8', { fatal: true }).decode(Buffer.from(unfolded, 'latin1'));
   } catch {
     throw new ApiError('import_not_utf8', 'file is not valid UTF-8; unpack a zipped export first');
   }

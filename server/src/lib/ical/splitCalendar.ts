@@ -17,7 +17,11 @@ interface CalendarComponents {
 // Only component names match, so a stray "Begin: Friday" from an unfolded description does not.
 const DELIMITER_PATTERN = /^(?:BEGIN|END): ?(?:V[A-Z]+|X-[\w-]+|STANDARD|DAYLIGHT|PARTICIPANT)$/i;
 
-const USED_PROPERTY_PATTERN = new RegExp(`^(?:${PROPERTY_NAMES.join('|')})(?![\\w-])`, 'i');
+// The multiline flag would also end a line at U+2028, which is ordinary text in iCalendar.
+const USED_LINE_PATTERN = new RegExp(
+  String.raw`(?:^|\n)[ \t\uFEFF]*(?:BEGIN|END|${PROPERTY_NAMES.join('|')})(?![\w-])[^\n]*`,
+  'gi',
+);
 
 /** Some exporters write these properties on every event, with no value. */
 const EMPTY_RECURRENCE_PATTERN = /^(?:RRULE|RDATE|EXRULE|EXDATE)[^:]*:$/i;
@@ -26,15 +30,15 @@ const TIME_ZONE_DELIMITERS = ['BEGIN:VTIMEZONE', 'BEGIN:STANDARD', 'BEGIN:DAYLIG
 const MAX_TIME_ZONE_SECTIONS = 5000;
 
 /** Groups lines by component without parsing them, so one malformed line affects one event. */
-export function splitCalendar(lines: string[]): CalendarComponents {
-  const sections = splitSections(lines);
+export function splitCalendar(text: string): CalendarComponents {
+  const sections = splitSections(text);
   assertCompleteCalendar(sections);
   return { events: collectEvents(sections), observancesByTzid: collectObservances(sections) };
 }
 
-function splitSections(lines: string[]): Section[] {
+function splitSections(text: string): Section[] {
   const sections: Section[] = [];
-  for (const untrimmedLine of lines) {
+  for (const untrimmedLine of text.match(USED_LINE_PATTERN) ?? []) {
     const line = untrimmedLine.trim();
     if (DELIMITER_PATTERN.test(line)) {
       sections.push({ delimiter: line.toUpperCase().replace(' ', ''), lines: [] });
@@ -103,7 +107,7 @@ function collectObservances(sections: Section[]): Map<string, Component[]> {
 
 function addLines(lines: string[], component: Component = new Map()): Component {
   for (const line of lines) {
-    const name = USED_PROPERTY_PATTERN.exec(line)?.[0].toUpperCase();
+    const name = /^[\w-]+/.exec(line)?.[0].toUpperCase();
     if (!name || EMPTY_RECURRENCE_PATTERN.test(line)) continue;
     const namedLines = component.get(name) ?? [];
     // One line past the limit is enough to reject a list.
