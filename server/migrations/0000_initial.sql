@@ -128,6 +128,10 @@ CREATE TABLE `oauth_pending_sign_ins` (
 	FOREIGN KEY (`identity_id`) REFERENCES `oauth_identities`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `deleted_photos` (
+	`storage_path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `emergency_contacts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`property_id` text NOT NULL,

@@ -3,6 +3,7 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { AppContext } from './context.js';
+import { cleanUpPhotoFiles } from './services/photoCleanup.js';
 import { pruneExpiredRecords } from './services/pruning.js';
 
 const PRUNING_INTERVAL_MS = millisecondsInHour;
@@ -19,8 +20,8 @@ export async function startListening(server: Server, host: string, port: number)
 }
 
 /**
- * Prunes expired records periodically until SIGINT or SIGTERM, then finishes open requests and
- * background tasks and closes the database.
+ * Prunes expired records and leftover photo files periodically until SIGINT or SIGTERM, then
+ * finishes open requests and background tasks and closes the database.
  */
 export async function serveUntilSignal(server: Server, context: AppContext): Promise<void> {
   const { backgroundTasks, db, logger } = context;
@@ -48,6 +49,7 @@ async function closeServer(server: Server): Promise<void> {
 
 function enqueuePruning(context: AppContext): void {
   context.backgroundTasks.enqueue('pruneExpiredRecords', () => pruneExpiredRecords(context));
+  context.backgroundTasks.enqueue('cleanUpPhotoFiles', () => cleanUpPhotoFiles(context));
 }
 
 // The listeners stay attached, because npm forwards a signal that the terminal has already sent.

@@ -82,7 +82,8 @@ export async function seedPhotos(
     const image = await sharp(Buffer.from(drawScene(sceneName)))
       .jpeg({ quality: 90 })
       .toBuffer();
-    const storagePath = await photoStorage.savePhoto(propertyId, { full: image, thumbnail: image });
+    const storagePath = randomUUID();
+    await photoStorage.savePhoto(storagePath, { full: image, thumbnail: image });
     const { caption } = SCENES[sceneName];
     db.insert(photos)
       .values({
@@ -96,5 +97,6 @@ export async function seedPhotos(
         height: HEIGHT,
       })
       .run();
+    await photoStorage.confirmPhoto(storagePath);
   }
 }

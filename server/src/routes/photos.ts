@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 import type { AppContext } from '../context.js';
 import type { PhotoRow } from '../db/schema/properties.js';
+import type { PhotoVariant } from '../gateways/photoStorage.js';
 import { requireFound } from '../lib/apiError.js';
 import { photoOperations } from '../schemas/photos.js';
 import type { Permission } from '../schemas/properties.js';
@@ -19,6 +20,16 @@ export function createPhotoRouter(context: AppContext): Router {
     return photo;
   }
 
+  async function readAuthorizedPhoto(
+    userId: string,
+    photoId: string,
+    variant: PhotoVariant,
+  ): Promise<Buffer> {
+    const { storagePath } = getAuthorizedPhoto(userId, photoId);
+    // A concurrent deletion can remove the file after its row was read.
+    return requireFound(await photoStorage.readPhoto(storagePath, variant));
+  }
+
   return createOperationRouter(photoOperations, {
     // The service authorizes, both before and after it processes the image.
     uploadPhoto({ user, body, file }) {
@@ -35,13 +46,7 @@ export function createPhotoRouter(context: AppContext): Router {
       authorizeMember(context, user.id, params.id, 'editHouseInfo');
       return reorderPhotos(db, params.id, body.photoIds);
     },
-    getPhotoFile({ user, params }) {
-      const { storagePath } = getAuthorizedPhoto(user.id, params.id);
-      return photoStorage.readPhoto(storagePath, 'full');
-    },
-    getPhotoThumbnail({ user, params }) {
-      const { storagePath } = getAuthorizedPhoto(user.id, params.id);
-      return photoStorage.readPhoto(storagePath, 'thumbnail');
-    },
+    getPhotoFile: ({ user, params }) => readAuthorizedPhoto(user.id, params.id, 'full'),
+    getPhotoThumbnail: ({ user, params }) => readAuthorizedPhoto(user.id, params.id, 'thumbnail'),
   });
 }

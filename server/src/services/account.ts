@@ -11,7 +11,8 @@ import { countMembers } from './memberQueries.js';
 import { leaveProperty } from './members.js';
 import { listRefreshTokens, revokeRefreshTokens } from './oauth/revocation.js';
 import { isLastOwner } from './ownership.js';
-import { enqueuePhotoFileRemoval } from './properties.js';
+import { enqueuePhotoFileRemoval } from './photoCleanup.js';
+import { deletePropertyRows } from './properties.js';
 
 export function updateAccount(db: Database, user: UserRow, changes: UpdateAccountRequest): UserRow {
   if (Object.keys(changes).length === 0) return user;
@@ -38,33 +39,31 @@ export function getAccountDeletionPreview(db: Database, userId: string): Account
 export function deleteAccount(context: AppContext, user: UserRow): void {
   const { db } = context;
   const refreshTokens = listRefreshTokens(db, user.id);
-  const deletedPropertyIds = runInTransaction(db, () => {
-    const propertyIds = leaveAllProperties(db, user.id);
+  runInTransaction(db, () => {
+    leaveAllProperties(db, user.id);
     anonymizeStays(context, user.id);
     db.delete(invites)
       .where(and(eq(invites.email, user.email), ne(invites.status, 'pending')))
       .run();
     // Sessions, device tokens and provider identities are deleted by cascade.
     db.delete(users).where(eq(users.id, user.id)).run();
-    return propertyIds;
   });
 
-  for (const propertyId of deletedPropertyIds) enqueuePhotoFileRemoval(context, propertyId);
+  enqueuePhotoFileRemoval(context);
   revokeRefreshTokens(context, refreshTokens);
 }
 
-/** Deletes the properties that have no other member, and returns their ids. */
-function leaveAllProperties(db: Database, userId: string): string[] {
+/** Deletes the properties that have no other member. */
+function leaveAllProperties(db: Database, userId: string): void {
   const { deletedProperties, blockingProperties } = getAccountDeletionPreview(db, userId);
   if (blockingProperties.length > 0) {
     const message = 'The user is the only owner of a property that has other members';
     throw new ApiError('account_deletion_blocked', message, { blockingProperties });
   }
 
-  for (const { id } of deletedProperties) db.delete(properties).where(eq(properties.id, id)).run();
+  for (const { id } of deletedProperties) deletePropertyRows(db, id);
   const remainingMemberships = db.select().from(memberships).where(eq(memberships.userId, userId));
   for (const membership of remainingMemberships.all()) leaveProperty(db, membership);
-  return deletedProperties.map(({ id }) => id);
 }
 
 function anonymizeStays({ db, clock }: AppContext, userId: string): void {

@@ -4,12 +4,8 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { eq, sql } from 'drizzle-orm';
 import { countRows, createDatabase, getDatabasePath, type Database } from '../db/database.js';
-import { photos, type PhotoRow } from '../db/schema/properties.js';
-import {
-  createDiskPhotoStorage,
-  type PhotoFiles,
-  type PhotoStorage,
-} from '../gateways/photoStorage.js';
+import { photos } from '../db/schema/properties.js';
+import { createDiskPhotoStorage, type PhotoStorage } from '../gateways/photoStorage.js';
 
 interface BackupResult {
   /** Photos that are omitted because the data directory has their row but not their files. */
@@ -75,34 +71,18 @@ async function runWithDataStore<T>(
 
 async function copyPhotos(source: DataStore, target: DataStore): Promise<BackupResult> {
   const missingPhotoIds: string[] = [];
-  const { id, propertyId, storagePath } = photos;
-  for (const photo of target.db.select({ id, propertyId, storagePath }).from(photos).all()) {
-    const isThisPhoto = eq(photos.id, photo.id);
-    const files = await readPhotoFiles(source.photoStorage, photo);
-    if (files) {
-      const copiedPath = await target.photoStorage.savePhoto(photo.propertyId, files);
-      target.db.update(photos).set({ storagePath: copiedPath }).where(isThisPhoto).run();
+  const columns = { id: photos.id, storagePath: photos.storagePath };
+  for (const { id, storagePath } of target.db.select(columns).from(photos).all()) {
+    const full = await source.photoStorage.readPhoto(storagePath, 'full');
+    const thumbnail = await source.photoStorage.readPhoto(storagePath, 'thumbnail');
+    if (full && thumbnail) {
+      await target.photoStorage.savePhoto(storagePath, { full, thumbnail });
+      await target.photoStorage.confirmPhoto(storagePath);
     } else {
-      target.db.delete(photos).where(isThisPhoto).run();
+      target.db.delete(photos).where(eq(photos.id, id)).run();
       // A photo that was deleted after the snapshot is not missing.
-      if (countRows(source.db, photos, isThisPhoto) > 0) missingPhotoIds.push(photo.id);
+      if (countRows(source.db, photos, eq(photos.id, id)) > 0) missingPhotoIds.push(id);
     }
   }
   return { missingPhotoIds };
-}
-
-/** Returns null if the files do not exist. */
-async function readPhotoFiles(
-  storage: PhotoStorage,
-  { storagePath }: Pick<PhotoRow, 'storagePath'>,
-): Promise<PhotoFiles | null> {
-  try {
-    return {
-      full: await storage.readPhoto(storagePath, 'full'),
-      thumbnail: await storage.readPhoto(storagePath, 'thumbnail'),
-    };
-  } catch (error) {
-    if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null;
-    throw error;
-  }
 }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Database } from '../db/database.js';
 import { photos, type PhotoRow } from '../db/schema/properties.js';
@@ -38,9 +38,9 @@ async function storePhoto(
 ): Promise<PhotoRow> {
   const { db, photoStorage } = context;
   const { files, width, height } = await processImage(content);
-  const storagePath = await photoStorage
-    .savePhoto(identity.propertyId, files)
-    .catch(throwStorageError);
+  // A random path keeps concurrent uploads of one photo id from sharing files.
+  const storagePath = randomUUID();
+  await photoStorage.savePhoto(storagePath, files).catch(throwStorageError);
 
   let photo: PhotoRow | undefined;
   try {
@@ -51,7 +51,8 @@ async function storePhoto(
     });
     return photo;
   } finally {
-    if (photo?.storagePath !== storagePath) await photoStorage.removePhoto(storagePath);
+    if (photo?.storagePath === storagePath) await photoStorage.confirmPhoto(storagePath);
+    else await photoStorage.removePhoto(storagePath);
   }
 }
 

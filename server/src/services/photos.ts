@@ -4,6 +4,7 @@ import { runInTransaction, type Database } from '../db/database.js';
 import { photos, type PhotoRow } from '../db/schema/properties.js';
 import { ApiError } from '../lib/apiError.js';
 import type { Photo } from '../schemas/photos.js';
+import { deletePhotoRows, enqueuePhotoFileRemoval } from './photoCleanup.js';
 import { listPhotos, toPhoto } from './photoQueries.js';
 
 export function updatePhotoCaption(db: Database, photo: PhotoRow, caption: string | null): Photo {
@@ -29,10 +30,7 @@ export function reorderPhotos(db: Database, propertyId: string, photoIds: string
   });
 }
 
-export function deletePhoto(
-  { db, backgroundTasks, photoStorage }: AppContext,
-  { id, storagePath }: PhotoRow,
-): void {
-  db.delete(photos).where(eq(photos.id, id)).run();
-  backgroundTasks.enqueue('removePhoto', () => photoStorage.removePhoto(storagePath));
+export function deletePhoto(context: AppContext, { id }: PhotoRow): void {
+  deletePhotoRows(context.db, eq(photos.id, id));
+  enqueuePhotoFileRemoval(context);
 }

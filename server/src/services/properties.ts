@@ -1,7 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Database } from '../db/database.js';
-import { properties, type PropertyRow } from '../db/schema/properties.js';
+import { photos, properties, type PropertyRow } from '../db/schema/properties.js';
 import { ApiError, createIdConflictError } from '../lib/apiError.js';
 import { generateFeedToken } from '../lib/feedLink.js';
 import { hasFieldValues } from '../lib/objects.js';
@@ -12,6 +12,7 @@ import type {
 import { findPropertyAccess } from './authorization.js';
 import { insertMembership } from './memberships.js';
 import { assertOwnershipCapacity } from './ownership.js';
+import { deletePhotoRows, enqueuePhotoFileRemoval } from './photoCleanup.js';
 
 const DEFAULT_BOOKING_WINDOW_MONTHS = 12;
 
@@ -51,29 +52,21 @@ export function updatePropertySettings(
     .run();
 }
 
-/** Stays, memberships, invites, contacts and photo rows are deleted by cascade. */
 export function deleteProperty(context: AppContext, propertyId: string, confirmName: string): void {
-  const { changes } = context.db
-    .delete(properties)
-    .where(and(eq(properties.id, propertyId), eq(properties.name, confirmName)))
-    .run();
-  if (changes === 0) {
-    throw new ApiError(
-      'confirmation_mismatch',
-      `confirmName (${confirmName}) is not the property's name`,
-    );
+  if (findPropertyRow(context.db, propertyId)?.name !== confirmName) {
+    const message = `confirmName (${confirmName}) is not the property's name`;
+    throw new ApiError('confirmation_mismatch', message);
   }
-  enqueuePhotoFileRemoval(context, propertyId);
+  deletePropertyRows(context.db, propertyId);
+  enqueuePhotoFileRemoval(context);
 }
 
-/** Call after the deletion of the property has been committed. */
-export function enqueuePhotoFileRemoval(
-  { backgroundTasks, photoStorage }: AppContext,
-  propertyId: string,
-): void {
-  backgroundTasks.enqueue('removePropertyPhotos', () =>
-    photoStorage.removePropertyPhotos(propertyId),
-  );
+/** Stays, memberships, invites and contacts are deleted by cascade. */
+export function deletePropertyRows(db: Database, propertyId: string): void {
+  runInTransaction(db, () => {
+    deletePhotoRows(db, eq(photos.propertyId, propertyId));
+    db.delete(properties).where(eq(properties.id, propertyId)).run();
+  });
 }
 
 function findPropertyRow(db: Database, propertyId: string): PropertyRow | undefined {

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { describe, expect, it } from 'vitest';
 import { createBackup } from '../../src/services/backup.js';
 import { createApiClient, createTestStay } from '../support/factories.js';
-import { setUpPhotos } from '../support/photos.js';
+import { listPhotoFiles, setUpPhotos } from '../support/photos.js';
 import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -70,6 +70,14 @@ describe('createBackup', () => {
     expect((await restoredApi.get(`/properties/${property.id}/stays`)).body).toEqual([
       committedStay,
     ]);
+  });
+
+  it('keeps the paths of photo files, so that the database can be restored alone', async () => {
+    const { server, outputDirectory } = await setUpBackup();
+
+    await createBackup(server.dataDirectory, outputDirectory);
+
+    expect(listPhotoFiles({ dataDirectory: outputDirectory })).toEqual(listPhotoFiles(server));
   });
 
   it('reports and omits a photo whose files are missing', async () => {

@@ -1,4 +1,4 @@
-import { rename, writeFile } from 'node:fs/promises';
+import { open, writeFile } from 'node:fs/promises';
 import { describe, expect, it, vi } from 'vitest';
 import { createDiskPhotoStorage } from '../../src/gateways/photoStorage.js';
 import { listPhotoFiles } from '../support/photos.js';
@@ -16,39 +16,39 @@ function setUpStorage() {
 describe('disk photo storage', () => {
   it.each(['full', 'thumbnail'])('reads the %s variant after a restart', async (variant) => {
     const { dataDirectory, storage } = setUpStorage();
-    const storagePath = await storage.savePhoto('property', files);
+    await storage.savePhoto('photo', files);
 
-    const content = await createDiskPhotoStorage(dataDirectory).readPhoto(storagePath, variant);
+    const content = await createDiskPhotoStorage(dataDirectory).readPhoto('photo', variant);
 
     expect(content).toEqual(files[variant]);
   });
 
   it.each([
     ['writeFile', writeFile],
-    ['rename', rename],
+    ['open', open],
   ])('leaves no file when %s fails', async (_name, operation) => {
     const { dataDirectory, storage } = setUpStorage();
     vi.mocked(operation).mockRejectedValueOnce(new Error('ENOSPC'));
 
-    await expect(storage.savePhoto('property', files)).rejects.toThrow('ENOSPC');
+    await expect(storage.savePhoto('photo', files)).rejects.toThrow('ENOSPC');
 
     expect(listPhotoFiles({ dataDirectory })).toEqual([]);
   });
 
-  it('removes the photos of one property only', async () => {
-    const { dataDirectory, storage } = setUpStorage();
+  it('removes one photo only', async () => {
+    const { storage } = setUpStorage();
     await storage.savePhoto('deleted', files);
-    const keptPath = await storage.savePhoto('kept', files);
+    await storage.savePhoto('kept', files);
 
-    await storage.removePropertyPhotos('deleted');
+    await storage.removePhoto('deleted');
 
-    expect(listPhotoFiles({ dataDirectory })).toHaveLength(2);
-    expect(await storage.readPhoto(keptPath, 'full')).toEqual(files.full);
+    expect(await storage.readPhoto('deleted', 'full')).toBeUndefined();
+    expect(await storage.readPhoto('kept', 'full')).toEqual(files.full);
   });
 
-  it('succeeds in removing a property that has no photos', async () => {
+  it('succeeds in removing a photo that does not exist', async () => {
     const { storage } = setUpStorage();
 
-    await expect(storage.removePropertyPhotos('property')).resolves.toBeUndefined();
+    await expect(storage.removePhoto('photo')).resolves.toBeUndefined();
   });
 });

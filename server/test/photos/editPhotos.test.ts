@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createTestMember } from '../support/factories.js';
 import { listPhotoFiles, setUpPhotos } from '../support/photos.js';
 
@@ -102,6 +102,19 @@ describe('DELETE /photos/:id', () => {
 
     expect(await listPhotos()).toEqual([keptPhoto]);
     expect(listPhotoFiles(server)).toHaveLength(2);
+  });
+
+  it('makes a download in progress return 404', async () => {
+    const { server, owner, addPhoto } = await setUpPhotos();
+    const photo = await addPhoto();
+    const { photoStorage } = server.context;
+    vi.spyOn(photoStorage, 'readPhoto').mockImplementationOnce(async (storagePath, variant) => {
+      await owner.api.delete(`/photos/${photo.id}`);
+      await server.drainTasks();
+      return photoStorage.readPhoto(storagePath, variant);
+    });
+
+    expect((await owner.api.get(photo.url)).status).toBe(404);
   });
 
   it('leaves the next upload last in the order', async () => {

@@ -18,9 +18,9 @@ async function expectStoredPhotoCount(server, expectedCount) {
 
 function runBeforeNextSave({ context: { photoStorage } }, action) {
   const { savePhoto } = photoStorage;
-  vi.spyOn(photoStorage, 'savePhoto').mockImplementationOnce(async (propertyId, files) => {
+  vi.spyOn(photoStorage, 'savePhoto').mockImplementationOnce(async (storagePath, files) => {
     await action();
-    return savePhoto(propertyId, files);
+    return savePhoto(storagePath, files);
   });
 }
 

@@ -4,6 +4,7 @@ import { invites, memberships } from '../../src/db/schema/members.js';
 import { emergencyContacts } from '../../src/db/schema/properties.js';
 import { stays } from '../../src/db/schema/stays.js';
 import { createTestProperty, createTestStay, setUpProperty } from '../support/factories.js';
+import { listPhotoFiles, setUpPhotos } from '../support/photos.js';
 
 describe('PATCH /properties/:id/settings', () => {
   it.each([
@@ -75,17 +76,24 @@ describe('DELETE /properties/:id', () => {
   });
 
   it('deletes the photo files', async () => {
-    const { server, owner, property } = await setUpProperty();
-    const { photoStorage } = server.context;
-    const storagePath = await photoStorage.savePhoto(property.id, {
-      full: Buffer.from('full'),
-      thumbnail: Buffer.from('thumbnail'),
-    });
+    const { server, owner, property, addPhoto } = await setUpPhotos();
+    await addPhoto();
 
     await owner.api.delete(`/properties/${property.id}?confirmName=Solbakken`);
     await server.drainTasks();
 
-    await expect(photoStorage.readPhoto(storagePath, 'full')).rejects.toThrow('ENOENT');
+    expect(listPhotoFiles(server)).toEqual([]);
+  });
+
+  it("keeps another property's photo files", async () => {
+    const { server, owner, addPhoto } = await setUpPhotos();
+    const photo = await addPhoto();
+    const deletedProperty = createTestProperty(server, owner, { name: 'Fjellro' });
+
+    await owner.api.delete(`/properties/${deletedProperty.id}?confirmName=Fjellro`).expect(204);
+    await server.drainTasks();
+
+    expect((await owner.api.get(photo.url)).status).toBe(200);
   });
 
   it('keeps another property of the same name', async () => {

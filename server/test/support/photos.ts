@@ -43,6 +43,6 @@ export async function setUpPhotos() {
 /** Each stored photo has two files: the full image and its thumbnail. */
 export function listPhotoFiles({ dataDirectory }) {
   return readdirSync(dataDirectory, { recursive: true, encoding: 'utf8' }).filter((entry) =>
-    /\.(jpg|tmp)$/.test(entry),
+    /\.(jpg|pending)$/.test(entry),
   );
 }

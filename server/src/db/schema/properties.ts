@@ -66,5 +66,8 @@ export const photos = sqliteTable(
   ],
 );
 
+/** Photos whose row is deleted and whose files still await removal. */
+export const deletedPhotos = sqliteTable('deleted_photos', { storagePath: text().primaryKey() });
+
 export type PropertyRow = typeof properties.$inferSelect;
 export type PhotoRow = typeof photos.$inferSelect;
