@@ -19,6 +19,8 @@ export function openDatabase(dataDirectory: string): Database {
   connection.pragma('journal_mode = WAL');
   // WAL defaults to NORMAL, which can lose acknowledged commits on power loss.
   connection.pragma('synchronous = FULL');
+  // Deleted addresses and door codes would otherwise stay readable in the file's free space.
+  connection.pragma('secure_delete = ON');
   runMigrations(connection);
   return createDatabase(connection);
 }

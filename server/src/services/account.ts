@@ -1,7 +1,7 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Database } from '../db/database.js';
-import { users, type UserRow } from '../db/schema/accounts.js';
+import { users, verificationCodes, type UserRow } from '../db/schema/accounts.js';
 import { invites, memberships } from '../db/schema/members.js';
 import { properties } from '../db/schema/properties.js';
 import { stays } from '../db/schema/stays.js';
@@ -41,10 +41,9 @@ export function deleteAccount(context: AppContext, user: UserRow): void {
   const refreshTokens = listRefreshTokens(db, user.id);
   runInTransaction(db, () => {
     leaveAllProperties(db, user.id);
-    anonymizeStays(context, user.id);
-    db.delete(invites)
-      .where(and(eq(invites.email, user.email), ne(invites.status, 'pending')))
-      .run();
+    anonymizeStays(context, user);
+    db.delete(invites).where(eq(invites.email, user.email)).run();
+    db.delete(verificationCodes).where(eq(verificationCodes.email, user.email)).run();
     // Sessions, device tokens and provider identities are deleted by cascade.
     db.delete(users).where(eq(users.id, user.id)).run();
   });
@@ -66,11 +65,13 @@ function leaveAllProperties(db: Database, userId: string): void {
   for (const membership of remainingMemberships.all()) leaveProperty(db, membership);
 }
 
-function anonymizeStays({ db, clock }: AppContext, userId: string): void {
+function anonymizeStays({ db, clock }: AppContext, user: UserRow): void {
+  // An invite token can link a stay with this address to another account, which keeps it.
+  const hasUnlinkedEmail = and(eq(stays.guestEmail, user.email), isNull(stays.guestUserId));
   // The new version keeps an edit form that is still open from writing the address back.
   const version = sql`${stays.version} + 1`;
   db.update(stays)
     .set({ guestEmail: null, guestUserId: null, version, updatedAt: clock.now() })
-    .where(eq(stays.guestUserId, userId))
+    .where(or(eq(stays.guestUserId, user.id), hasUnlinkedEmail))
     .run();
 }

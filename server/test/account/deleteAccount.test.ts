@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
+import { getDatabasePath } from '../../src/db/database.js';
 import { deviceTokens } from '../../src/db/schema/accounts.js';
 import { invites } from '../../src/db/schema/members.js';
 import { properties } from '../../src/db/schema/properties.js';
+import { EMAIL, signUp } from '../auth/authRequests.js';
 import {
   createTestMember,
   createTestProperty,
@@ -122,6 +125,27 @@ describe('DELETE /account', () => {
     });
   });
 
+  it('removes the address from a stay in a property that the user never joined', async () => {
+    const { server, owner, property } = await setUpProperty();
+    const guest = createTestUser(server);
+    const stay = createTestStay(server, property, { kind: 'booked', guestEmail: guest.email });
+
+    await guest.api.delete('/account').expect(204);
+
+    expect((await owner.api.get(`/stays/${stay.id}`)).body.guestEmail).toBeNull();
+  });
+
+  it('keeps a stay with the address that is linked to another account', async () => {
+    const { server, owner, property } = await setUpProperty();
+    const secondAccount = createTestUser(server);
+    const guest = { guestEmail: secondAccount.email, guestUserId: owner.id };
+    const stay = createTestStay(server, property, { kind: 'booked', ...guest });
+
+    await secondAccount.api.delete('/account').expect(204);
+
+    expect((await owner.api.get(`/stays/${stay.id}`)).body).toEqual(stay);
+  });
+
   it('keeps the guest of a stay that the user booked for someone else', async () => {
     const { server, owner, property } = await setUpProperty();
     const { id, api } = createTestMember(server, property, 'maintainer');
@@ -153,5 +177,24 @@ describe('DELETE /account', () => {
     await invitee.api.delete('/account').expect(204);
 
     expect(await server.db.$count(invites)).toBe(0);
+  });
+
+  it("deletes a pending invite for the user's address", async () => {
+    const { server, sendInvite, listInvites } = await setUpInvites();
+    await sendInvite();
+
+    await createTestUser(server, { email: INVITEE_EMAIL }).api.delete('/account').expect(204);
+
+    expect(await listInvites()).toEqual([]);
+  });
+
+  it('leaves the address nowhere in the database file', async () => {
+    const { server } = await setUpProperty();
+    const { api } = await signUp(server);
+
+    await api.delete('/account').expect(204);
+
+    server.db.$client.pragma('wal_checkpoint');
+    expect(readFileSync(getDatabasePath(server.dataDirectory)).includes(EMAIL)).toBe(false);
   });
 });
