@@ -7,7 +7,7 @@ import { createOperationRouter } from './operationRouter.js';
 
 export function createAccountRouter(context: AppContext): Router {
   const { db } = context;
-  return createOperationRouter(accountOperations, {
+  return createOperationRouter(context, accountOperations, {
     getAccount: ({ user }) => toUser(user),
     updateAccount: ({ user, body }) => toUser(updateAccount(db, user, body)),
     getAccountDeletionPreview: ({ user }) => getAccountDeletionPreview(db, user.id),

@@ -12,7 +12,7 @@ import { revokeSession } from '../services/sessions.js';
 import { createOperationRouter } from './operationRouter.js';
 
 export function createAuthRouter(context: AppContext): Router {
-  return createOperationRouter(authOperations, {
+  return createOperationRouter(context, authOperations, {
     requestSignUpCode: ({ body }) => requestSignUpCode(context, body),
     confirmSignUp: ({ body }) => confirmSignUp(context, body),
     requestPasswordReset: ({ body }) => requestPasswordReset(context, body),

@@ -8,7 +8,7 @@ import { createOperationRouter } from './operationRouter.js';
 
 export function createFeedRouter(context: AppContext): Router {
   const { db, config } = context;
-  return createOperationRouter(feedOperations, {
+  return createOperationRouter(context, feedOperations, {
     resetFeed({ user, params }) {
       authorizeMember(context, user.id, params.id, 'resetFeed');
       return { feedUrl: getFeedUrl(config.publicUrl, resetFeedToken(db, params.id)) };

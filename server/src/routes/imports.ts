@@ -7,7 +7,7 @@ import { commitImport, previewImport } from '../services/imports.js';
 import { createOperationRouter } from './operationRouter.js';
 
 export function createImportRouter(context: AppContext): Router {
-  return createOperationRouter(importOperations, {
+  return createOperationRouter(context, importOperations, {
     async previewImport({ user, body, file }) {
       const { access, events } = await authorizeAndParse(context, user.id, body.propertyId, file);
       return previewImport(context, access, events);

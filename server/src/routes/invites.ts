@@ -12,7 +12,7 @@ import { createOperationRouter } from './operationRouter.js';
 
 export function createInviteRouter(context: AppContext): Router {
   const { db, clock } = context;
-  return createOperationRouter(inviteOperations, {
+  return createOperationRouter(context, inviteOperations, {
     listInvites({ user, query }) {
       authorizeMember(context, user.id, query.propertyId, 'manageMembers');
       return listInvites(db, query.propertyId);

@@ -9,7 +9,7 @@ import { createOperationRouter } from './operationRouter.js';
 
 export function createMemberRouter(context: AppContext): Router {
   const { db } = context;
-  return createOperationRouter(memberOperations, {
+  return createOperationRouter(context, memberOperations, {
     listMembers({ user, params }) {
       authorizeMember(context, user.id, params.id);
       return listMembers(db, params.id);

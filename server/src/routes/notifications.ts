@@ -7,7 +7,7 @@ import { setPushEnabled } from '../services/notifications.js';
 import { createOperationRouter } from './operationRouter.js';
 
 export function createNotificationRouter(context: AppContext): Router {
-  return createOperationRouter(notificationOperations, {
+  return createOperationRouter(context, notificationOperations, {
     updateNotifications({ user, params, body }) {
       const { membershipId } = authorizeMember(context, user.id, params.id);
       setPushEnabled(context.db, membershipId, body.pushEnabled);

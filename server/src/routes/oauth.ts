@@ -18,7 +18,7 @@ const sendSignInExpiredPage: ErrorRequestHandler = (error: unknown, request, res
 
 /** The handlers are listed in the order in which a sign-in reaches them. */
 export function createOAuthRouter(context: AppContext): Router {
-  return createOperationRouter(oauthOperations, {
+  return createOperationRouter(context, oauthOperations, {
     startOAuth: ({ params, query }) => startAttempt(context, params.provider, query),
     handleOAuthCallback: ({ params, query }) => completeAttempt(context, params.provider, query),
     handleOAuthFormCallback: ({ params, body }) => completeAttempt(context, params.provider, body),

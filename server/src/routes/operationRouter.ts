@@ -1,7 +1,8 @@
 import { Router, type Request, type RequestHandler, type Response } from 'express';
 import type { z } from 'zod';
+import type { AppContext } from '../context.js';
 import { ApiError, createNotFoundError } from '../lib/apiError.js';
-import { requireSession } from '../middleware/authentication.js';
+import { createSessionLoader, requireSession } from '../middleware/authentication.js';
 import { selectBodyParser } from '../middleware/bodyParsers.js';
 import type { Operation } from '../schemas/operation.js';
 import type { ActiveSession } from '../services/sessions.js';
@@ -35,18 +36,29 @@ const MAX_REPORTED_ISSUES = 20;
 
 /** Creates a router that authenticates, validates and answers each operation as it is declared. */
 export function createOperationRouter<T extends Record<string, Operation>>(
+  context: AppContext,
   operations: T,
   handlers: { [OperationId in keyof T]: Handler<T[OperationId]> },
 ): Router {
   const router = Router();
   for (const [operationId, operation] of Object.entries(operations)) {
-    const middleware: RequestHandler[] = [];
-    if (!operation.isPublic) middleware.push(requireSession);
-    if (operation.body) middleware.push(selectBodyParser(operation));
+    const middleware = selectMiddleware(context, operation);
     const handler = handlers[operationId] as UntypedHandler;
     router[operation.method](operation.path, ...middleware, toRequestHandler(operation, handler));
   }
   return router;
+}
+
+function selectMiddleware(context: AppContext, operation: Operation): RequestHandler[] {
+  if (operation.isPublic) return operation.body ? [selectBodyParser(operation)] : [];
+  if (!operation.body) return [requireSession];
+  // The session is loaded again, because it may have been revoked while the body was arriving.
+  return [
+    requireSession,
+    selectBodyParser(operation),
+    createSessionLoader(context),
+    requireSession,
+  ];
 }
 
 function toRequestHandler(operation: Operation, handler: UntypedHandler): RequestHandler {

@@ -30,7 +30,7 @@ export function createPhotoRouter(context: AppContext): Router {
     return requireFound(await photoStorage.readPhoto(storagePath, variant));
   }
 
-  return createOperationRouter(photoOperations, {
+  return createOperationRouter(context, photoOperations, {
     // The service authorizes, both before and after it processes the image.
     uploadPhoto({ user, body, file }) {
       return uploadPhoto(context, user.id, { ...body, content: file });

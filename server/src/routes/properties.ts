@@ -13,7 +13,7 @@ export function createPropertyRouter(context: AppContext): Router {
     return getProperty(context, authorizeMember(context, userId, propertyId));
   }
 
-  return createOperationRouter(propertyOperations, {
+  return createOperationRouter(context, propertyOperations, {
     listProperties: ({ user }) => listProperties(context.db, user.id),
     getProperty: ({ user, params }) => getPropertyAsMember(user.id, params.id),
     createProperty({ user, body }) {

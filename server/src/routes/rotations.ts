@@ -6,7 +6,7 @@ import { commitRotation, previewRotation } from '../services/rotations.js';
 import { createOperationRouter } from './operationRouter.js';
 
 export function createRotationRouter(context: AppContext): Router {
-  return createOperationRouter(rotationOperations, {
+  return createOperationRouter(context, rotationOperations, {
     previewRotation({ user, body }) {
       const access = authorizeMember(context, user.id, body.propertyId, 'editStays');
       return { weeks: previewRotation(context, access, body) };

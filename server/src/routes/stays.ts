@@ -9,7 +9,7 @@ import { createOperationRouter } from './operationRouter.js';
 
 export function createStayRouter(context: AppContext): Router {
   const { db } = context;
-  return createOperationRouter(stayOperations, {
+  return createOperationRouter(context, stayOperations, {
     listStays({ user, params, query }) {
       authorizeMember(context, user.id, params.id);
       return listStays(db, params.id, { startDate: query.from, endDate: query.to });

@@ -4,8 +4,9 @@ import { OAUTH_PROVIDER_NAMES } from '../gateways/oauth/OAuthProvider.js';
 import { systemOperations } from '../schemas/system.js';
 import { createOperationRouter } from './operationRouter.js';
 
-export function createSystemRouter({ db, oauthProviders, push }: AppContext): Router {
-  return createOperationRouter(systemOperations, {
+export function createSystemRouter(context: AppContext): Router {
+  const { db, oauthProviders, push } = context;
+  return createOperationRouter(context, systemOperations, {
     getHealth() {
       // Reads the database header, and throws if that fails.
       db.$client.pragma('schema_version');
