@@ -12,7 +12,12 @@ export const emailSchema = z
   .toLowerCase()
   .max(254, { abort: true })
   .check(z.email());
-export const displayNameSchema = z.string().trim().min(1).max(80);
+// A lone surrogate has no UTF-8 encoding, so it would be read back from the database as other text.
+export const textSchema = z
+  .string()
+  .overwrite((text) => text.toWellFormed())
+  .trim();
+export const displayNameSchema = textSchema.min(1).max(80);
 export const verificationCodeSchema = z
   .string()
   .trim()
@@ -40,9 +45,7 @@ type OptionalTextSchema = z.ZodOptional<z.ZodType<string | null, string | null>>
 
 /** Trims the text and converts blank text to null. An omitted field stays undefined. */
 export function createOptionalTextSchema(maxLength: number): OptionalTextSchema {
-  return z
-    .string()
-    .trim()
+  return textSchema
     .max(maxLength)
     .transform((text) => (text === '' ? null : text))
     .nullish();

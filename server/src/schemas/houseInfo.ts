@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { createOptionalTextSchema, idSchema, versionSchema } from './common.js';
+import { createOptionalTextSchema, idSchema, textSchema, versionSchema } from './common.js';
 
 const emergencyContactSchema = z
   .object({ id: idSchema, label: z.string(), phone: z.string(), note: z.string().nullable() })
@@ -22,8 +22,8 @@ export const houseInfoSchema = z.object({
 
 const emergencyContactInputSchema = z
   .object({
-    label: z.string().trim().min(1).max(80),
-    phone: z.string().trim().min(1).max(40),
+    label: textSchema.min(1).max(80),
+    phone: textSchema.min(1).max(40),
     note: createOptionalTextSchema(500),
   })
   .meta({ id: 'EmergencyContactInput' });
@@ -39,10 +39,7 @@ export const updateHouseInfoRequestSchema = z
     rooms: roomCountSchema,
     bedrooms: roomCountSchema,
     heating: createOptionalTextSchema(200),
-    amenities: z
-      .array(z.string().trim().min(1).max(80))
-      .max(LIMITS.amenitiesPerProperty)
-      .optional(),
+    amenities: z.array(textSchema.min(1).max(80)).max(LIMITS.amenitiesPerProperty).optional(),
     description: sectionTextSchema,
     checkInNotes: sectionTextSchema,
     checkOutNotes: sectionTextSchema,

@@ -5,6 +5,7 @@ import {
   idParamsSchema,
   idSchema,
   roleSchema,
+  textSchema,
   timestampSchema,
   versionSchema,
 } from './common.js';
@@ -27,7 +28,7 @@ export const permissionSchema = z
 
 const noticeSchema = z.enum(['joined', 'feedReset']).meta({ id: 'Notice' });
 const bookingWindowMonthsSchema = z.literal([3, 6, 9, 12]).meta({ id: 'BookingWindowMonths' });
-const propertyNameSchema = z.string().trim().min(1).max(80);
+const propertyNameSchema = textSchema.min(1).max(80);
 const timeZoneSchema = z.string().min(1).max(64).refine(isValidTimeZone, 'Unknown IANA time zone');
 
 const summaryFields = {
@@ -115,7 +116,7 @@ export const propertyOperations = {
     method: 'delete',
     path: '/properties/:id',
     params: idParamsSchema,
-    query: z.object({ confirmName: z.string().trim() }),
+    query: z.object({ confirmName: textSchema }),
     response: { status: 204 },
   }),
   dismissNotice: defineOperation({
