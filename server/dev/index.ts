@@ -2,7 +2,6 @@ import { createServer } from 'node:http';
 import cors from 'cors';
 import { secondsInDay } from 'date-fns/constants';
 import express from 'express';
-import { pino } from 'pino';
 import { build as createPrettyStream } from 'pino-pretty';
 import { createApp } from '../src/app.js';
 import type { AppContext } from '../src/context.js';
@@ -12,6 +11,7 @@ import { createDiskPhotoStorage } from '../src/gateways/photoStorage.js';
 import { BackgroundTasks } from '../src/lib/BackgroundTasks.js';
 import { systemClock } from '../src/lib/clock.js';
 import { serveUntilSignal, startListening } from '../src/lifecycle.js';
+import { createLogger } from '../src/logger.js';
 import { getLocalOrigin, loadDevConfig } from './devConfig.js';
 import { createDevRouter } from './devRouter.js';
 import { FakePushGateway } from './FakePushGateway.js';
@@ -23,7 +23,7 @@ import { printMessage, startSmtpInbox } from './smtpInbox.js';
 
 const inbox = await startSmtpInbox({ onMessage: printMessage });
 const config = loadDevConfig(inbox.smtpUrl);
-const logger = pino({ level: config.logLevel }, createPrettyStream({ sync: true }));
+const logger = createLogger(config.logLevel, createPrettyStream({ sync: true }));
 const push = new FakePushGateway();
 const context: AppContext = {
   config,

@@ -1,5 +1,4 @@
 import { createServer } from 'node:http';
-import { pino } from 'pino';
 import { createApp } from './app.js';
 import { loadConfig } from './config.js';
 import type { AppContext } from './context.js';
@@ -11,9 +10,10 @@ import { RelayPushGateway } from './gateways/push/RelayPushGateway.js';
 import { BackgroundTasks } from './lib/BackgroundTasks.js';
 import { systemClock } from './lib/clock.js';
 import { serveUntilSignal, startListening } from './lifecycle.js';
+import { createLogger } from './logger.js';
 
 const config = loadConfig(process.env);
-const logger = pino({ level: config.logLevel });
+const logger = createLogger(config.logLevel);
 const context: AppContext = {
   config,
   logger,

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { EMAIL, PASSWORD, signUp } from '../auth/authRequests.js';
 import { setUpProperty } from '../support/factories.js';
+import { setUpInvites } from '../support/invites.js';
+import { setUpOAuth } from '../support/oauthFlow.js';
 import { startTestServer } from '../support/testServer.js';
 
 describe('the request log', () => {
@@ -37,4 +39,31 @@ describe('the request log', () => {
     const log = JSON.stringify(server.logEntries);
     expect([EMAIL, PASSWORD, token].filter((secret) => log.includes(secret))).toEqual([]);
   });
+});
+
+describe('a logged error', () => {
+  it('omits the address that the mail server rejected', async () => {
+    const { server, postInvite } = await setUpInvites();
+
+    await postInvite({ email: 'ole@example.invalid' });
+
+    const log = JSON.stringify(server.logEntries);
+    expect(log).toContain('Unknown recipient ([email])');
+    expect(log).not.toContain('ole@example.invalid');
+  });
+
+  it.each(['apple', 'google'] as const)(
+    'omits the claims of a rejected %s ID token',
+    async (providerName) => {
+      const { server, flow } = await setUpOAuth(providerName, {
+        claims: { exp: 1, name: 'SECRET' },
+      });
+
+      await flow.obtainCode();
+
+      const log = JSON.stringify(server.logEntries);
+      expect(log).toContain('Provider sign-in failed');
+      expect(log).not.toContain('SECRET');
+    },
+  );
 });

@@ -1,5 +1,4 @@
 import { createServer } from 'node:http';
-import { pino } from 'pino';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 import { FakePushGateway } from '../../dev/FakePushGateway.js';
@@ -10,6 +9,7 @@ import { openDatabase } from '../../src/db/database.js';
 import { createDiskPhotoStorage } from '../../src/gateways/photoStorage.js';
 import { BackgroundTasks } from '../../src/lib/BackgroundTasks.js';
 import { startListening } from '../../src/lifecycle.js';
+import { createLogger } from '../../src/logger.js';
 import { FakeClock } from './FakeClock.js';
 import { FakeMailGateway } from './FakeMailGateway.js';
 import { createTemporaryDirectory } from './temporaryDirectory.js';
@@ -33,7 +33,8 @@ export async function startTestServer(overrides: TestServerOverrides = {}) {
   const dataDirectory = overrides.config?.dataDirectory ?? createTemporaryDirectory();
   const logEntries: Record<string, unknown>[] = [];
   const logger =
-    overrides.logger ?? pino({}, { write: (line) => logEntries.push(JSON.parse(line)) });
+    overrides.logger ??
+    createLogger('info', { write: (line) => logEntries.push(JSON.parse(line)) });
   const fakes = {
     clock: new FakeClock(),
     mail: new FakeMailGateway(),
