@@ -25,7 +25,3 @@ export function requireFound<T>(record: T | undefined): T {
   if (record === undefined) throw createNotFoundError();
   return record;
 }
-
-export function createIdConflictError(id: string): ApiError {
-  return new ApiError('id_conflict', `id (${id}) is already in use`);
-}

@@ -2,13 +2,13 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Database } from '../db/database.js';
 import { photos, type PhotoRow } from '../db/schema/properties.js';
-import { ApiError, createIdConflictError } from '../lib/apiError.js';
+import { ApiError } from '../lib/apiError.js';
 import { processImage } from '../lib/imageProcessing.js';
-import { hasFieldValues } from '../lib/objects.js';
 import { LIMITS } from '../limits.js';
 import type { Photo } from '../schemas/photos.js';
-import { authorizeMember, findPropertyAccess } from './authorization.js';
+import { authorizeMember } from './authorization.js';
 import { findPhotoRow, listPhotos, toPhoto } from './photoQueries.js';
+import { assertRetriedRequest } from './retries.js';
 
 interface PhotoUpload {
   id: string;
@@ -61,9 +61,8 @@ function validateUpload(context: AppContext, identity: UploadIdentity): PhotoRow
   const { id, propertyId, createdBy } = identity;
   const savedPhoto = findPhotoRow(context.db, id);
   if (savedPhoto) {
-    const isSameRequest = hasFieldValues(savedPhoto, identity);
-    if (isSameRequest && findPropertyAccess(context, createdBy, propertyId)) return savedPhoto;
-    throw createIdConflictError(id);
+    assertRetriedRequest(context, propertyId, savedPhoto, identity);
+    return savedPhoto;
   }
 
   authorizeMember(context, createdBy, propertyId, 'editHouseInfo');

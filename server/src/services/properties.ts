@@ -2,17 +2,16 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { runInTransaction, type Database } from '../db/database.js';
 import { photos, properties, type PropertyRow } from '../db/schema/properties.js';
-import { ApiError, createIdConflictError } from '../lib/apiError.js';
+import { ApiError } from '../lib/apiError.js';
 import { generateFeedToken } from '../lib/feedLink.js';
-import { hasFieldValues } from '../lib/objects.js';
 import type {
   CreatePropertyRequest,
   UpdatePropertySettingsRequest,
 } from '../schemas/properties.js';
-import { findPropertyAccess } from './authorization.js';
 import { insertMembership } from './memberships.js';
 import { assertOwnershipCapacity } from './ownership.js';
 import { deletePhotoRows, enqueuePhotoFileRemoval } from './photoCleanup.js';
+import { assertRetriedRequest } from './retries.js';
 
 const DEFAULT_BOOKING_WINDOW_MONTHS = 12;
 
@@ -29,8 +28,8 @@ export function createProperty(
   runInTransaction(db, () => {
     const savedProperty = findPropertyRow(db, id);
     if (savedProperty) {
-      if (hasFieldValues(savedProperty, fields) && findPropertyAccess(context, userId, id)) return;
-      throw createIdConflictError(id);
+      assertRetriedRequest(context, id, savedProperty, fields);
+      return;
     }
 
     assertOwnershipCapacity(db, userId);

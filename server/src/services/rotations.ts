@@ -15,7 +15,7 @@ import type { PropertyAccess } from './authorization.js';
 import { listMembers } from './memberQueries.js';
 import { notifyStayChange } from './notifications.js';
 import { listStays } from './stayQueries.js';
-import { assertStayCapacity, isBeyondBookingWindow } from './stayRules.js';
+import { assertStayCapacity, isBeyondBookingWindow, isInPast } from './stayRules.js';
 import { insertStay } from './stays.js';
 
 export function previewRotation(
@@ -23,7 +23,7 @@ export function previewRotation(
   access: PropertyAccess,
   { startDate, weekCount, userIds }: PreviewRotationRequest,
 ): RotationWeek[] {
-  const { propertyId, today } = access;
+  const { propertyId } = access;
   assertMembers(db, propertyId, userIds);
   const range = { startDate, endDate: addWeeksToDate(startDate, weekCount) };
   const weeks = planRotation({
@@ -32,7 +32,8 @@ export function previewRotation(
     userIds,
     stays: listStays(db, propertyId, range).map(toStayReference),
     isOutsideWindow: (week) =>
-      week.startDate < today || isBeyondBookingWindow(access, { ...week, kind: 'booked' }),
+      isInPast(access, week.startDate) ||
+      isBeyondBookingWindow(access, { ...week, kind: 'booked' }),
   });
   assertStayCapacity(db, propertyId, weeks.filter(({ userId }) => userId !== null).length);
   return weeks;

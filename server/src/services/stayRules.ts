@@ -36,19 +36,15 @@ export function assertStayLength(range: DateRange): void {
   }
 }
 
-export function assertNotInPast(
-  { today, bookingWindowEndDate }: PropertyAccess,
-  startDate: string,
-): void {
-  if (startDate < today) {
-    throw new ApiError(
-      'outside_booking_window',
-      `startDate (${startDate}) is before today (${today})`,
-      {
-        reason: 'past',
-        bookingWindowEndDate,
-      },
-    );
+export function isInPast({ today }: PropertyAccess, startDate: string): boolean {
+  return startDate < today;
+}
+
+export function assertNotInPast(access: PropertyAccess, startDate: string): void {
+  if (isInPast(access, startDate)) {
+    const { today, bookingWindowEndDate } = access;
+    const message = `startDate (${startDate}) is before today (${today})`;
+    throw new ApiError('outside_booking_window', message, { reason: 'past', bookingWindowEndDate });
   }
 }
 

@@ -2,11 +2,10 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { runInTransaction } from '../db/database.js';
 import { stays } from '../db/schema/stays.js';
-import { createIdConflictError } from '../lib/apiError.js';
-import { hasFieldValues } from '../lib/objects.js';
 import type { CreateStayRequest, Stay, StayInput, UpdateStayRequest } from '../schemas/stays.js';
-import { findPropertyAccess, type PropertyAccess } from './authorization.js';
+import type { PropertyAccess } from './authorization.js';
 import { notifyStayChange } from './notifications.js';
+import { assertRetriedRequest } from './retries.js';
 import { resolveGuestUserId } from './stayGuests.js';
 import { findStay, getStay, insertStayRow } from './stayQueries.js';
 import {
@@ -18,10 +17,7 @@ import {
   assertWithinBookingWindow,
 } from './stayRules.js';
 
-/**
- * Returns the stay that an earlier, identical request of this user saved, or undefined if the id
- * is unused. Any other use of the id throws id_conflict, which reveals nothing about the stay.
- */
+/** Returns the stay that an earlier, identical request saved, or undefined if the id is unused. */
 export function findRetriedStay(
   context: AppContext,
   userId: string,
@@ -31,13 +27,9 @@ export function findRetriedStay(
   const savedStay = findStay(context.db, id);
   if (!savedStay) return undefined;
 
-  const isSameRequest = hasFieldValues(savedStay, {
-    ...toStayFields(request),
-    propertyId,
-    createdBy: userId,
-  });
-  if (isSameRequest && findPropertyAccess(context, userId, propertyId)) return savedStay;
-  throw createIdConflictError(id);
+  const fields = { ...toStayFields(request), propertyId, createdBy: userId };
+  assertRetriedRequest(context, propertyId, savedStay, fields);
+  return savedStay;
 }
 
 /** Applies every stay rule and saves the stay. The caller provides the transaction and notifies. */
