@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme';
 
-/** Hidden from screen readers, which get the same counts in the sheet's subtitle. */
+/** Hidden from screen readers, which get the same counts from the summary above. */
 export function ImportCounts({ result }: { result: ImportResult }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();

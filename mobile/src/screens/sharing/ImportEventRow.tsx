@@ -93,7 +93,7 @@ function describeOutcome(
   { formatDate, formatDateRange }: Formatter,
 ): string {
   if (!reason)
-    return guestEmail ? t('import.bookedFor', { guest: guestEmail }) : t('common.blocked');
+    return guestEmail ? t('import.asBooking', { guest: guestEmail }) : t('import.asBlock');
   return t(`import.reasons.${reason}`, {
     stay: relatedStay && getPublicStayLabel(relatedStay, t),
     dates: relatedStay && formatDateRange(relatedStay),

@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { IconDisc } from '../../components/IconDisc';
 import { ModalSheet } from '../../components/ModalSheet';
 import { SheetHeader } from '../../components/SheetHeader';
+import { Text } from '../../components/Text';
 import type { LocalFile } from '../../gateways/UploadGateway';
 import type { ImportMutation } from '../../hooks/imports';
 import { playSuccessHaptic } from '../../lib/haptics';
@@ -46,6 +47,9 @@ export function ImportSheet({
 
   const listHeader = (
     <View style={styles.listHeader}>
+      <Text variant="callout" color="textSecondary">
+        {t('import.summary', counts)}
+      </Text>
       <ImportCounts result={result} />
       {preview.newCount === 0 && (
         <Banner icon="information-circle-outline" tone="accent">
@@ -64,10 +68,9 @@ export function ImportSheet({
     <ModalSheet fullHeight label={title} onClose={onClose}>
       <View style={styles.header}>
         <SheetHeader
-          leading={commit.isSuccess && <IconDisc icon="checkmark" tone="success" size={44} />}
+          leading={commit.isSuccess && <IconDisc icon="checkmark" tone="success" size={32} />}
           title={title}
           titleLineCount={2}
-          subtitle={t('import.summary', counts)}
           onClose={onClose}
         />
       </View>
@@ -93,6 +96,6 @@ export function ImportSheet({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   listHeader: { gap: spacing.md },
 });

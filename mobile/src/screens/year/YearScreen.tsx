@@ -1,5 +1,6 @@
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionFooter } from '../../components/ActionFooter';
 import { Button } from '../../components/Button';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
@@ -27,33 +28,37 @@ export function YearScreen({ route, navigation }: AppScreenProps<'Year'>): React
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <Screen onRefresh={refetchProperty}>
-      <YearHeader
-        year={year}
-        onYearChange={(nextYear) => navigation.setParams({ year: nextYear })}
-      />
-      {staysQuery.data && membersQuery.data ? (
-        <YearOverview
+    <>
+      <Screen onRefresh={refetchProperty}>
+        <YearHeader
           year={year}
-          stays={staysQuery.data}
-          members={membersQuery.data}
-          onMonthPress={(month) => navigation.popTo('Calendar', { propertyId, month })}
+          onYearChange={(nextYear) => navigation.setParams({ year: nextYear })}
         />
-      ) : (
-        <QueryFallback
-          query={staysQuery.data ? membersQuery : staysQuery}
-          skeleton={<YearGridSkeleton />}
-        />
-      )}
+        {staysQuery.data && membersQuery.data ? (
+          <YearOverview
+            year={year}
+            stays={staysQuery.data}
+            members={membersQuery.data}
+            onMonthPress={(month) => navigation.popTo('Calendar', { propertyId, month })}
+          />
+        ) : (
+          <QueryFallback
+            query={staysQuery.data ? membersQuery : staysQuery}
+            skeleton={<YearGridSkeleton />}
+          />
+        )}
+      </Screen>
       {property?.permissions.includes('editStays') && (
-        <Button
-          variant="secondary"
-          icon="key-outline"
-          label={t('rotation.title')}
-          disabled={!isOnline}
-          onPress={() => navigation.navigate('Rotation', { propertyId })}
-        />
+        <ActionFooter>
+          <Button
+            variant="secondary"
+            icon="key-outline"
+            label={t('rotation.title')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('Rotation', { propertyId })}
+          />
+        </ActionFooter>
       )}
-    </Screen>
+    </>
   );
 }
