@@ -58,6 +58,17 @@ export function convertToZone(time: CalendarTime, zone: TimeZone, elapsedMs = 0)
   return epochMs + zone(epochMs);
 }
 
+/**
+ * Returns the day that `time` stands for in an all-day event. A UTC time is midnight in the
+ * author's zone, which is the zone of the property or else within 12 hours of UTC.
+ */
+export function getAllDayDate(time: CalendarTime, propertyZone: TimeZone): number {
+  if (time.zone !== UTC) return getStartOfDay(time.wallMs);
+  const propertyWallMs = convertToZone(time, propertyZone);
+  if (propertyWallMs === getStartOfDay(propertyWallMs)) return propertyWallMs;
+  return getStartOfDay(time.wallMs + millisecondsInDay / 2 - 1);
+}
+
 /** A skipped or repeated time takes the offset before the transition (RFC 5545, 3.3.5). */
 function toEpochMs({ wallMs, zone }: CalendarTime): number {
   const earlierOffset = zone(wallMs - millisecondsInDay);

@@ -4,6 +4,7 @@ import type { DateRange } from '../dateRange.js';
 import {
   convertToZone,
   formatWallDate,
+  getAllDayDate,
   getStartOfDay,
   parseCalendarTime,
   type CalendarTime,
@@ -51,19 +52,18 @@ const MAX_WALL_MS = Date.parse('9999-12-28');
 const DURATION_PATTERN = /^[+-]?P(?=T?\d)(?:T?\d+W)?(?:T?\d+D)?(?:T(?:\d+H)?(?:\d+M)?(?:\d+S)?)?$/i;
 
 /** Returns null if a date is missing, ambiguous, unreadable or impossible. */
-export function readEventDates(
-  event: Component,
-  resolveFileZone: TimeZoneResolver,
-): DatedEvent | null {
+export function readEventDates(event: Component, resolveZone: TimeZoneResolver): DatedEvent | null {
   if (hasConflictingLines(event, 'DTSTART') || hasConflictingLines(event, 'DTEND')) return null;
-  // Outlook writes an all-day event as midnights in the author's zone, which must not convert.
-  const isAllDay = readText(event, 'X-MICROSOFT-CDO-ALLDAYEVENT').toUpperCase() === 'TRUE';
-  const resolveZone: TimeZoneResolver = isAllDay ? () => resolveFileZone() : resolveFileZone;
   const start = readContentLine(event, 'DTSTART');
   const end = readContentLine(event, 'DTEND');
   const duration = readContentLine(event, 'DURATION');
-  const period = start && parsePeriod({ start, end, duration }, resolveZone);
-  return period && { event, period, range: toDateRange(period, resolveZone()), resolveZone };
+  const writtenPeriod = start && parsePeriod({ start, end, duration }, resolveZone);
+  if (!writtenPeriod) return null;
+
+  const propertyZone = resolveZone();
+  const isAllDay = readText(event, 'X-MICROSOFT-CDO-ALLDAYEVENT').toUpperCase() === 'TRUE';
+  const period = isAllDay ? toAllDayPeriod(writtenPeriod, propertyZone) : writtenPeriod;
+  return { event, period, range: toDateRange(period, propertyZone), resolveZone };
 }
 
 export function parsePeriod(lines: PeriodLines, resolveZone: TimeZoneResolver): EventPeriod | null {
@@ -92,6 +92,17 @@ export function toDateRange({ start, duration }: EventPeriod, zone: TimeZone): D
   return {
     startDate: formatWallDate(startDay),
     endDate: formatWallDate(hasImpliedNight ? endDay + millisecondsInDay : endDay),
+  };
+}
+
+/** Outlook writes an all-day event as midnights in the author's zone, which must not convert. */
+function toAllDayPeriod({ start, duration }: EventPeriod, propertyZone: TimeZone): EventPeriod {
+  const durationMs = duration ? duration.wallMs + duration.elapsedMs : 0;
+  const startDay = getAllDayDate(start, propertyZone);
+  const endDay = getAllDayDate({ ...start, wallMs: start.wallMs + durationMs }, propertyZone);
+  return {
+    start: { wallMs: startDay, zone: propertyZone, isDate: true },
+    duration: { wallMs: endDay - startDay, elapsedMs: 0 },
   };
 }
 

@@ -1,6 +1,7 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import {
   convertToZone,
+  getAllDayDate,
   getStartOfDay,
   parseCalendarTime,
   UTC,
@@ -20,13 +21,8 @@ import { parsePeriod, type DatedEvent, type EventPeriod } from './eventPeriod.js
  * mix dates, UTC and zoned times here, and a series has at most one occurrence a day.
  */
 function getOccurrenceDay(time: CalendarTime, { period: { start } }: DatedEvent): number {
-  if (start.isDate && time.zone === UTC) return roundToDay(time.wallMs);
-  return getStartOfDay(start.isDate || time.isDate ? time.wallMs : convertToZone(time, start.zone));
-}
-
-/** In an all-day series, a UTC time is the author's local midnight. */
-function roundToDay(wallMs: number): number {
-  return getStartOfDay(wallMs + millisecondsInDay / 2 - 1);
+  if (start.isDate) return getAllDayDate(time, start.zone);
+  return getStartOfDay(time.isDate ? time.wallMs : convertToZone(time, start.zone));
 }
 
 /** Returns the day of the occurrence that `override` replaces, or null if it is unreadable. */
@@ -52,7 +48,9 @@ export function parseUntil(value: string, series: DatedEvent): number | null {
   if (!start.isDate || until.zone !== UTC) return convertToZone(until, start.zone);
   // 23:59 local time, which excludes the next day, has minute 59 or 29 in UTC.
   const isJustBeforeMidnight = new Date(until.wallMs).getUTCMinutes() % 30 === 29;
-  return roundToDay(until.wallMs) - (isJustBeforeMidnight ? 1 : 0);
+  if (!isJustBeforeMidnight) return getAllDayDate(until, start.zone);
+  const midnightMs = Math.ceil((until.wallMs + 1) / millisecondsInMinute) * millisecondsInMinute;
+  return getAllDayDate({ ...until, wallMs: midnightMs }, start.zone) - 1;
 }
 
 export function movePeriod({ start, duration }: EventPeriod, wallMs: number): EventPeriod {
