@@ -111,6 +111,14 @@ describe('a zone that only its VTIMEZONE defines', () => {
     expect(await parseOutcomes(event, buildCustomZone())).toEqual([expected]);
   });
 
+  it.each(['(UTC-05:00) Eastern Time (US & Canada)', 'tzone://Microsoft/Custom'])(
+    'converts from the unquoted name %s',
+    async (tzid) => {
+      const zone = buildCustomZone().replace('TZID:Custom', `TZID:${tzid}`);
+      expect(await parseOutcomes(zone, buildEveningEvent(tzid))).toEqual(['2027-07-11/2027-07-13']);
+    },
+  );
+
   it('stays on standard time if the daylight rule is unsatisfiable', async () => {
     const zone = buildCustomZone('FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30');
     const event = buildEvent('DTSTART;TZID=Custom:20270321T183000');

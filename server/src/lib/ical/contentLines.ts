@@ -40,6 +40,9 @@ export const MAX_LIST_LENGTH = 2000;
 /** The name and parameters: everything up to the first colon outside quotes. */
 const PREFIX_PATTERN = /^[^":]*(?:"[^"]*"[^":]*)*:/;
 
+/** Exchange omits the quotes around a TZID that has a colon, such as `(UTC+01:00) Amsterdam`. */
+const UNQUOTED_TZID_PATTERN = /^([\w-]+;TZID=)([^";]{1,100})(?=:\d{8}T)/i;
+
 /** ical.js parses parameters in quadratic time, so those of a longer prefix are ignored. */
 const MAX_PREFIX_LENGTH = 500;
 
@@ -60,7 +63,8 @@ const { text: textType } = ICAL.design.icalendar.value as {
  * Leaves the value as written, since ical.js accepts and alters impossible dates. A line with a
  * syntax error has an empty value, which no reader accepts as a date or a rule.
  */
-export function parseContentLine(line: string): ContentLine {
+export function parseContentLine(rawLine: string): ContentLine {
+  const line = rawLine.replace(UNQUOTED_TZID_PATTERN, '$1"$2"');
   const prefix = PREFIX_PATTERN.exec(line)?.[0];
   const parameters = prefix && parseParameters(prefix);
   if (!parameters) return { parameters: {}, value: '' };
