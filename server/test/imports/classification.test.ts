@@ -40,6 +40,21 @@ describe('already added events', () => {
     expect(events).toMatchObject([{ status: 'skipped', reason: 'already_added' }]);
   });
 
+  it('links to the stay with the same dates and title when another stay has the UID', async () => {
+    const { server, owner, property } = await setUpProperty();
+    createTestStay(server, property, { importUid: '1' });
+    const stay = createTestStay(server, property, {
+      startDate: '2027-08-01',
+      endDate: '2027-08-03',
+      title: 'Roof',
+    });
+    const file = buildSingleEventFile(stay.startDate, stay.endDate, 'UID:1', 'SUMMARY:Roof');
+
+    const { events } = await commitCalendar(owner, property, file);
+
+    expect(events).toMatchObject([{ reason: 'already_added', relatedStay: { id: stay.id } }]);
+  });
+
   it("skips the events of the property's own feed", async () => {
     const { server, owner, property } = await setUpProperty();
     createTestStay(server, property);

@@ -57,13 +57,14 @@ function findConflict(
   index: StayIndex,
   { isBeyondWindow }: PropertyState,
 ): Conflict | null {
-  const sameUidStay = index.findByUid(stay.importUid);
-  if (sameUidStay) return toDuplicateConflict(stay, sameUidStay);
-
+  // Dates and title come first, since some feeds renumber their UIDs in each export.
   const overlappingStay = index.findFirstOverlapping(stay);
   if (overlappingStay?.title === stay.title && hasSameDates(stay, overlappingStay)) {
     return toDuplicateConflict(stay, overlappingStay);
   }
+  const sameUidStay = index.findByUid(stay.importUid);
+  if (sameUidStay) return toDuplicateConflict(stay, sameUidStay);
+
   if (isBeyondWindow(stay)) return { reason: 'outside_booking_window' };
   return overlappingStay ? { reason: 'stay_overlap', relatedStay: overlappingStay } : null;
 }
