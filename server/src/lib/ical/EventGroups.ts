@@ -3,12 +3,21 @@ import { readText, type Component } from './contentLines.js';
 import { readUid } from './eventDetails.js';
 import { readEventDates, type DatedEvent } from './eventPeriod.js';
 
-/** The latest revision of each event with one UID, by RECURRENCE-ID; the master's is empty. */
-type RevisionsByRecurrenceId = Map<string, { event: Component; sequence: number }>;
+interface Revision {
+  event: Component;
+  sequence: number;
+  timestamp: string;
+}
+
+/** The latest revision of each event with one UID. A master is an event without RECURRENCE-ID. */
+interface EventGroup {
+  mastersByStart: Map<string, Revision>;
+  overridesByRecurrenceId: Map<string, Revision>;
+}
 
 /** Relates the events of a file that share a UID: revisions, a series and its overrides. */
 export class EventGroups {
-  private readonly groups = new Map<string, RevisionsByRecurrenceId>();
+  private readonly groupsByUid = new Map<string | null, EventGroup>();
   private readonly seriesByUid = new Map<string | null, DatedEvent | null>();
 
   add(event: Component): void {
@@ -16,33 +25,54 @@ export class EventGroups {
     if (uid === null) return;
     const group = this.getGroup(uid);
     const recurrenceId = readText(event, 'RECURRENCE-ID');
-    const sequence = Number(readText(event, 'SEQUENCE'));
-    const latest = group.get(recurrenceId);
-    if (!latest || sequence > latest.sequence) group.set(recurrenceId, { event, sequence });
-    this.groups.set(uid, group);
+    if (recurrenceId) keepLatestRevision(group.overridesByRecurrenceId, recurrenceId, event);
+    else keepLatestRevision(group.mastersByStart, readText(event, 'DTSTART'), event);
+    this.groupsByUid.set(uid, group);
   }
 
-  isDuplicate(uid: string | null, event: Component): boolean {
-    const latest = this.getGroup(uid).get(readText(event, 'RECURRENCE-ID'));
-    return latest !== undefined && latest.event !== event;
+  isSuperseded(uid: string | null, event: Component): boolean {
+    if (uid === null) return false;
+    return !this.listMasters(uid).includes(event) && !this.listOverrides(uid).includes(event);
   }
 
   /** Cached, since each override of a series needs its dates. */
   findSeries(uid: string | null, resolveZone: TimeZoneResolver): DatedEvent | null {
-    const master = this.getGroup(uid).get('');
-    if (master && !this.seriesByUid.has(uid)) {
-      this.seriesByUid.set(uid, readEventDates(master.event, resolveZone));
+    if (!this.seriesByUid.has(uid)) {
+      const [master] = this.listMasters(uid);
+      this.seriesByUid.set(uid, master ? readEventDates(master, resolveZone) : null);
     }
     return this.seriesByUid.get(uid) ?? null;
   }
 
-  listOverrides(uid: string | null): Component[] {
-    return [...this.getGroup(uid)]
-      .filter(([recurrenceId]) => recurrenceId !== '')
-      .map(([, { event }]) => event);
+  /**
+   * Returns the masters with the highest SEQUENCE. Moving an event increments its SEQUENCE, so
+   * several results are separate bookings from a feed that reuses the UID.
+   */
+  listMasters(uid: string | null): Component[] {
+    const revisions = [...this.getGroup(uid).mastersByStart.values()];
+    const maxSequence = Math.max(...revisions.map(({ sequence }) => sequence));
+    return revisions.filter(({ sequence }) => sequence === maxSequence).map(({ event }) => event);
   }
 
-  private getGroup(uid: string | null): RevisionsByRecurrenceId {
-    return this.groups.get(uid ?? '') ?? new Map<string, never>();
+  listOverrides(uid: string | null): Component[] {
+    return [...this.getGroup(uid).overridesByRecurrenceId.values()].map(({ event }) => event);
   }
+
+  private getGroup(uid: string | null): EventGroup {
+    return (
+      this.groupsByUid.get(uid) ?? { mastersByStart: new Map(), overridesByRecurrenceId: new Map() }
+    );
+  }
+}
+
+/** SEQUENCE orders revisions, and DTSTAMP breaks a tie (RFC 5546, 2.1.5). */
+function keepLatestRevision(revisions: Map<string, Revision>, key: string, event: Component): void {
+  const sequence = Number(readText(event, 'SEQUENCE')) || 0;
+  const timestamp = readText(event, 'DTSTAMP');
+  const latest = revisions.get(key);
+  const isLatest =
+    !latest ||
+    sequence > latest.sequence ||
+    (sequence === latest.sequence && timestamp > latest.timestamp);
+  if (isLatest) revisions.set(key, { event, sequence, timestamp });
 }

@@ -5,6 +5,7 @@ export const PROPERTY_NAMES = [
   'ATTENDEE',
   'DESCRIPTION',
   'DTEND',
+  'DTSTAMP',
   'DTSTART',
   'DURATION',
   'EXDATE',

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../limits.js';
 import type { ImportReason } from '../../schemas/imports.js';
 import { countNights, type DateRange } from '../dateRange.js';
-import { formatWallDate, type TimeZoneResolver } from './calendarTime.js';
+import { formatWallDate, getStartOfDay, type TimeZoneResolver } from './calendarTime.js';
 import { readText, type Component } from './contentLines.js';
 import { readUid } from './eventDetails.js';
 import type { EventGroups } from './EventGroups.js';
@@ -34,10 +34,12 @@ export function resolveEvent(event: Component, options: ResolveOptions): Resolve
   if (reason) return [{ reason, range }];
 
   const uid = readUid(event);
-  if (options.groups.isDuplicate(uid, event)) return [{ reason: 'duplicate_in_file', range }];
+  if (options.groups.isSuperseded(uid, event)) return [{ reason: 'duplicate_in_file', range }];
   // iCloud leaves a stray RRULE on overrides, so RECURRENCE-ID takes precedence.
   if (readText(event, 'RECURRENCE-ID')) return [resolveOverride(datedEvent, uid, options)];
   if (isRecurring(event)) return resolveSeries(datedEvent, uid, options);
+  const isUidReused = options.groups.listMasters(uid).length > 1;
+  if (isUidReused) return [resolveOccurrence(uid, getStartOfDay(period.start.wallMs), range)];
   return [{ reason: null, range, importUid: uid }];
 }
 
