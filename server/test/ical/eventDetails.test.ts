@@ -63,3 +63,41 @@ describe('attendees', () => {
     expect(details?.attendeeEmails).toEqual(['kari@example.com']);
   });
 });
+
+async function parseOverrideDetails(...lines: string[]) {
+  const override = buildEvent('UID:a', 'RECURRENCE-ID:20270508', 'DTSTART:20270509', ...lines);
+  const series = buildEvent(
+    'UID:a',
+    'DTSTART:20270501',
+    'RRULE:FREQ=WEEKLY;COUNT=2',
+    'SUMMARY:Ski',
+    'DESCRIPTION:Bring wax',
+    'ATTENDEE:mailto:ole@example.com',
+  );
+  const [event] = await parseTestCalendar(buildCalendar(override, series));
+  return event?.details;
+}
+
+describe('a moved occurrence', () => {
+  it('takes the details of its series if it has no SUMMARY', async () => {
+    expect(await parseOverrideDetails()).toMatchObject({
+      title: 'Ski',
+      note: 'Bring wax',
+      attendeeEmails: ['ole@example.com'],
+    });
+  });
+
+  it('keeps its own note if it has no SUMMARY', async () => {
+    expect(await parseOverrideDetails('DESCRIPTION:A day late')).toMatchObject({
+      note: 'A day late',
+    });
+  });
+
+  it('takes nothing from its series if it has a SUMMARY', async () => {
+    expect(await parseOverrideDetails('SUMMARY:Roof')).toMatchObject({
+      title: 'Roof',
+      note: null,
+      attendeeEmails: [],
+    });
+  });
+});

@@ -1,7 +1,9 @@
 import type { TimeZoneResolver } from './calendarTime.js';
 import { readText, type Component } from './contentLines.js';
-import { readUid } from './eventDetails.js';
+import { readEventDetails, readUid, type EventDetails } from './eventDetails.js';
 import { readEventDates, type DatedEvent } from './eventPeriod.js';
+
+type Series = DatedEvent & { details: EventDetails };
 
 interface Revision {
   event: Component;
@@ -18,7 +20,7 @@ interface EventGroup {
 /** Relates the events of a file that share a UID: revisions, a series and its overrides. */
 export class EventGroups {
   private readonly groupsByUid = new Map<string | null, EventGroup>();
-  private readonly seriesByUid = new Map<string | null, DatedEvent | null>();
+  private readonly seriesByUid = new Map<string | null, Series | null>();
 
   add(event: Component): void {
     const uid = readUid(event);
@@ -35,11 +37,11 @@ export class EventGroups {
     return !this.listMasters(uid).includes(event) && !this.listOverrides(uid).includes(event);
   }
 
-  /** Cached, since each override of a series needs its dates. */
-  findSeries(uid: string | null, resolveZone: TimeZoneResolver): DatedEvent | null {
+  /** Cached, since each override of a series needs its dates and details. */
+  findSeries(uid: string | null, resolveZone: TimeZoneResolver): Series | null {
     if (!this.seriesByUid.has(uid)) {
       const [master] = this.listMasters(uid);
-      this.seriesByUid.set(uid, master ? readEventDates(master, resolveZone) : null);
+      this.seriesByUid.set(uid, master ? readSeries(master, resolveZone) : null);
     }
     return this.seriesByUid.get(uid) ?? null;
   }
@@ -63,6 +65,11 @@ export class EventGroups {
       this.groupsByUid.get(uid) ?? { mastersByStart: new Map(), overridesByRecurrenceId: new Map() }
     );
   }
+}
+
+function readSeries(master: Component, resolveZone: TimeZoneResolver): Series | null {
+  const datedEvent = readEventDates(master, resolveZone);
+  return datedEvent && { ...datedEvent, details: readEventDetails(master) };
 }
 
 /** SEQUENCE orders revisions, and DTSTAMP breaks a tie (RFC 5546, 2.1.5). */

@@ -32,6 +32,14 @@ export function readEventDetails(event: Component): EventDetails {
   };
 }
 
+/** Fills each detail that `override` lacks from its series. */
+export function inheritDetails(override: EventDetails, series: EventDetails): EventDetails {
+  const { title, titleTruncated } = override.title === null ? series : override;
+  const { note, noteTruncated } = override.note === null ? series : override;
+  const { attendeeEmails } = override.attendeeEmails.length === 0 ? series : override;
+  return { title, titleTruncated, note, noteTruncated, attendeeEmails };
+}
+
 /** An oversized UID is hashed, since every occurrence of a series stores a copy. */
 export function readUid(event: Component): string | null {
   const uid = readText(event, 'UID');

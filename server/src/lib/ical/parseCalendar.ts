@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { LIMITS } from '../../limits.js';
 import { decodeCalendar } from './decodeCalendar.js';
-import { readEventDetails, type EventDetails } from './eventDetails.js';
+import type { EventDetails } from './eventDetails.js';
 import { EventGroups } from './EventGroups.js';
-import { resolveEvent, type ResolvedEvent } from './resolveEvent.js';
+import { resolveDetails, resolveEvent, type ResolvedEvent } from './resolveEvent.js';
 import { RuleExpander } from './RuleExpander.js';
 import { splitCalendar } from './splitCalendar.js';
 import { createTimeZoneResolver } from './timeZones.js';
@@ -38,8 +38,8 @@ export async function parseCalendar(
   await runInTimeSlices(events, (event, index) => {
     const laterEventCount = events.length - index - 1;
     const maxCount = LIMITS.importEventCount - calendarEvents.length - laterEventCount;
-    const details = readEventDetails(event);
     const options = { groups, resolveZone, expander, windowEndDate, maxCount };
+    const details = resolveDetails(event, options);
     for (const resolved of resolveEvent(event, options))
       calendarEvents.push({ details, ...resolved });
   });

@@ -3,7 +3,7 @@ import type { ImportReason } from '../../schemas/imports.js';
 import { countNights, type DateRange } from '../dateRange.js';
 import { formatWallDate, getStartOfDay, type TimeZoneResolver } from './calendarTime.js';
 import { readText, type Component } from './contentLines.js';
-import { readUid } from './eventDetails.js';
+import { inheritDetails, readEventDetails, readUid, type EventDetails } from './eventDetails.js';
 import type { EventGroups } from './EventGroups.js';
 import { isReversed, readEventDates, type DatedEvent } from './eventPeriod.js';
 import { expandSeries, isRecurring } from './expandSeries.js';
@@ -41,6 +41,14 @@ export function resolveEvent(event: Component, options: ResolveOptions): Resolve
   const isUidReused = options.groups.listMasters(uid).length > 1;
   if (isUidReused) return [resolveOccurrence(uid, getStartOfDay(period.start.wallMs), range)];
   return [{ reason: null, range, importUid: uid }];
+}
+
+/** Outlook omits from an override whatever is unchanged, which shows in a missing SUMMARY. */
+export function resolveDetails(event: Component, options: ResolveOptions): EventDetails {
+  const details = readEventDetails(event);
+  if (event.has('SUMMARY') || !readText(event, 'RECURRENCE-ID')) return details;
+  const series = options.groups.findSeries(readUid(event), options.resolveZone);
+  return series ? inheritDetails(details, series.details) : details;
 }
 
 function resolveSeries(
