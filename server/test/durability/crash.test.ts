@@ -1,10 +1,20 @@
+import { randomUUID } from 'node:crypto';
 import { statSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { getDatabasePath } from '../../src/db/database.js';
+import { getDatabasePath, openDatabase } from '../../src/db/database.js';
+import { photos } from '../../src/db/schema/properties.js';
+import { deletePhotoRows } from '../../src/services/photoCleanup.js';
 import { buildAllDayEvent, buildCalendar } from '../support/calendarFiles.js';
+import { listPhotoFiles, sampleJpeg } from '../support/photos.js';
 import { repeatAction } from '../support/repeatAction.js';
-import { getFutureNight, setUpServerProcess, waitUntil } from './serverProcess.js';
+import {
+  getFutureNight,
+  setUpServerProcess,
+  startServerProcess,
+  waitUntil,
+} from './serverProcess.js';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -65,5 +75,23 @@ describe('SIGKILL', { timeout: 120_000 }, () => {
     await importRequest;
 
     expect(await fetchStaysAfterRestart()).toEqual([earlierStay]);
+  });
+
+  it("between the deletion of a photo's row and its files leaves no file", async () => {
+    const { server, dataDirectory, api, propertyId } = await setUpServerProcess();
+    const id = randomUUID();
+    await api
+      .post('/photos')
+      .field({ id, propertyId })
+      .attach('file', sampleJpeg, 'photo.jpg')
+      .expect(201);
+    await server.sendSignal('SIGKILL');
+    const db = openDatabase(dataDirectory);
+    deletePhotoRows(db, eq(photos.id, id));
+    db.$client.close();
+
+    await startServerProcess(dataDirectory);
+
+    await expect.poll(() => listPhotoFiles({ dataDirectory }), { timeout: 45_000 }).toEqual([]);
   });
 });
