@@ -49,6 +49,18 @@ describe('limits of recurrence expansion', () => {
     expect(outcomes.slice(100)).toEqual(Array(1900).fill('invalid_recurrence'));
   });
 
+  it('lists 100 series that share a UID and 100 overrides as invalid', async () => {
+    const dates = Array.from({ length: 100 }, (_, index) => `${1900 + index}0701`);
+    const series = dates.map((date) =>
+      buildEvent('UID:a', `DTSTART:${date}`, 'RRULE:FREQ=DAILY;COUNT=2'),
+    );
+    const overrides = dates.map((date) =>
+      buildEvent('UID:a', `DTSTART:${date}`, `RECURRENCE-ID:${date}`),
+    );
+    const outcomes = await parseOutcomes(...series, ...overrides);
+    expect(outcomes.slice(0, 100)).toEqual(Array(100).fill('invalid_recurrence'));
+  });
+
   it('rejects a series with more than 2,000 EXDATE values', async () => {
     const series = buildDailySeries(3, ...Array<string>(2001).fill('EXDATE:20200102'));
     expect(await parseOutcomes(series)).toEqual(['invalid_recurrence']);

@@ -24,6 +24,9 @@ interface ResolveOptions {
   maxCount: number;
 }
 
+/** Each series reads every override of its UID, so the cost is the product of their counts. */
+const MAX_SERIES_OVERRIDE_PAIRS = 5000;
+
 export function resolveEvent(event: Component, options: ResolveOptions): ResolvedEvent[] {
   const datedEvent = readEventDates(event, options.resolveZone);
   const isCancelled = /^CANCELL?ED$/i.test(readText(event, 'STATUS'));
@@ -59,10 +62,11 @@ function resolveSeries(
   const { range } = series;
   if (range.startDate >= options.windowEndDate)
     return [{ reason: 'outside_booking_window', range }];
-  const occurrences = expandSeries(series, {
-    ...options,
-    overrides: options.groups.listOverrides(uid),
-  });
+  const overrides = options.groups.listOverrides(uid);
+  const pairCount = options.groups.listMasters(uid).length * overrides.length;
+  if (pairCount > MAX_SERIES_OVERRIDE_PAIRS) return [{ reason: 'invalid_recurrence', range }];
+
+  const occurrences = expandSeries(series, { ...options, overrides });
   if (typeof occurrences === 'string') return [{ reason: occurrences, range }];
   return occurrences.map((occurrence) =>
     resolveOccurrence(uid, occurrence.originalDay, occurrence.range),
