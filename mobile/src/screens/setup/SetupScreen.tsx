@@ -29,14 +29,6 @@ export function SetupScreen({ navigation }: AppScreenProps<'Setup'>): ReactEleme
   const uploadQueue = useUploadQueue(propertyId);
   const stepIndex = STEPS.indexOf(step);
 
-  usePreventRemove(property !== null, ({ data: { action } }) => {
-    const previousStep = STEPS[stepIndex - 1];
-    if (previousStep && BACK_ACTION_TYPES.includes(action.type)) return setStep(previousStep);
-    void confirmExit(action).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(action);
-    });
-  });
-
   async function confirmExit(action: NavigationAction): Promise<boolean> {
     if (uploadQueue.uploads.length > 0) {
       setStep('photos');
@@ -51,6 +43,14 @@ export function SetupScreen({ navigation }: AppScreenProps<'Setup'>): ReactEleme
       cancelLabel: t('setup.leave.cancel'),
     });
   }
+
+  usePreventRemove(property !== null, ({ data: { action } }) => {
+    const previousStep = STEPS[stepIndex - 1];
+    if (previousStep && BACK_ACTION_TYPES.includes(action.type)) return setStep(previousStep);
+    void confirmExit(action).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(action);
+    });
+  });
 
   function advanceToStep(nextStep: Step): void {
     playSelectionHaptic();
