@@ -12,9 +12,13 @@ export function assertRetriedRequest<T extends { id: string }>(
   savedRecord: T,
   requestFields: Partial<T> & { createdBy: string },
 ): void {
-  const fieldNames = Object.keys(requestFields) as (keyof T)[];
-  const isSameRequest = fieldNames.every((name) => savedRecord[name] === requestFields[name]);
+  const isSameRequest = hasFieldValues(savedRecord, requestFields);
   if (!isSameRequest || !findPropertyAccess(context, requestFields.createdBy, propertyId)) {
     throw new ApiError('id_conflict', `id (${savedRecord.id}) is already in use`);
   }
+}
+
+function hasFieldValues<T>(record: T, expectedFields: Partial<T>): boolean {
+  const keys = Object.keys(expectedFields) as (keyof T)[];
+  return keys.every((key) => record[key] === expectedFields[key]);
 }
