@@ -19,6 +19,7 @@ describe('decoding', () => {
     ['trailing spaces', easterFile.replaceAll('\r\n', '  \r\n')],
     ['a tab fold inside a date', easterFile.replace('20270329', '202703\r\n\t29')],
     ['a fold after a blank line', easterFile.replace('DTEND', 'DTEND\r\n\r\n ')],
+    ['indented event delimiters', easterFile.replace(/(BEGIN|END):VEVENT/g, '  $&')],
     ['lower-case names', easterFile.replace(/[A-Z]{3,}/g, (name) => name.toLowerCase())],
     ['text around the calendar', `Exported today\r\n${easterFile}X-COMMENT:cached`],
     ['a byte order mark on a second calendar', `${buildCalendar()}\uFEFF${easterFile}`],
@@ -54,6 +55,18 @@ describe('splitting into events', () => {
 
   it('lists an event with a damaged BEGIN line as invalid', async () => {
     expect(await parseOutcomes(easterEvent.replace('BEGIN', 'BEGN'))).toEqual(['invalid_date']);
+  });
+
+  it('lists an event whose lines are all indented as invalid', async () => {
+    expect(await parseOutcomes(easterEvent.replace(/^(?=.)/gm, '  '))).toEqual(['invalid_date']);
+  });
+
+  it('reads a delimiter in a folded title as text', async () => {
+    const titleStart = 'a'.repeat(67);
+    const file = easterFile.replace('Påske', `${titleStart}\r\n BEGIN:VEVENT`);
+    expect(await parseTestCalendar(file)).toMatchObject([
+      { details: { title: `${titleStart}BEGIN:VEVENT` } },
+    ]);
   });
 
   it('reads the properties that follow a VALARM', async () => {
