@@ -48,9 +48,18 @@ describe('upload', () => {
 
   test('shows a progress bar for each unfinished upload', async () => {
     const { gateways } = await renderPhotoEditor();
-    jest.spyOn(gateways.upload, 'appendFile').mockReturnValueOnce(new Promise(() => {}));
+    let resumeUpload = () => {};
+    const pausedUpload = new Promise<void>((resolve) => (resumeUpload = resolve));
+    jest.spyOn(gateways.upload, 'appendFile').mockImplementationOnce(async (formData, file) => {
+      await pausedUpload;
+      await gateways.upload.appendFile(formData, file);
+    });
     await addPhotos(2);
     expect(await screen.findAllByRole('progressbar', { name: /upload/i })).toHaveLength(2);
+
+    resumeUpload();
+    await screen.findByText('2 photos added');
+    expect(screen.queryByRole('progressbar', { name: /upload/i })).toBeNull();
   });
 
   test.each(['timeout', 'responseTimeout'] as const)(
