@@ -3,7 +3,7 @@ import {
   experimental_createQueryPersister as createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/query-persist-client-core';
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { getAccountPrefix, listStorageKeys } from './accountStorage';
 
 /** Increment it when a persisted response type changes incompatibly. */
@@ -73,7 +73,7 @@ export async function restoreQueries(queryClient: QueryClient, userId: string): 
 export function persistQueries(queryClient: QueryClient, userId: string): () => void {
   const persister = createPersister(userId);
   return queryClient.getQueryCache().subscribe((event) => {
-    const { queryKey }: Pick<Query, 'queryKey'> = event.query;
+    const queryKey = event.query.queryKey as QueryKey;
     if (!isPersisted(queryKey)) return;
     if (event.type === 'updated' && event.action.type === 'success') {
       persister.persistQueryByKey(queryKey, queryClient).catch(logFailure);
