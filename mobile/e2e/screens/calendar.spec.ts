@@ -4,10 +4,14 @@ import { getMonthWeeks } from '../../src/lib/monthLayout';
 import { getDateFromToday, getDateInMonth } from '../../test/support/dates';
 import { addMember, createOwnerWithProperty, createTestStay } from '../../test/support/factories';
 import { clickDay } from '../support/calendar';
+import { clickButton } from '../support/clickButton';
 import { expect, test } from '../support/fixtures';
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+function clickStayBar(page: Page, guestName: string) {
+  return page
+    .getByRole('button', { name: new RegExp(`^${guestName}, `) })
+    .first()
+    .click();
 }
 
 async function advanceMonths(page: Page, label: string, monthCount: number) {
@@ -57,7 +61,7 @@ test('selection, booking and conflicts', async ({ page, signIn, capture, t, lang
   await capture('calendar-booking-overlap');
   await clickButton(page, t('common.close'));
 
-  await clickButton(page, /^Ole Dahl, /);
+  await clickStayBar(page, 'Ole Dahl');
   await clickButton(page, t('common.edit'));
   await page.getByRole('textbox', { name: t('stays.note') }).fill('We bring firewood.');
   await updateStay({
@@ -119,7 +123,7 @@ test('crowded six-week month with long names', async ({ page, signIn, capture, t
   await capture('calendar-six-weeks-sheet');
   await clickButton(page, t('common.close'));
 
-  await clickButton(page, new RegExp(`^${displayName}, `));
+  await clickStayBar(page, displayName);
   await expect(page.getByText(t('stays.arrive'))).toBeInViewport();
   await capture('calendar-stay-detail-long');
 });

@@ -7,7 +7,13 @@ import { it as itDates } from 'date-fns/locale/it';
 import { nb as nbDates } from 'date-fns/locale/nb';
 import { sv as svDates } from 'date-fns/locale/sv';
 import type { Locale } from '../api/generated';
-import en from './locales/en';
+import da from './locales/da.json';
+import de from './locales/de.json';
+import en from './locales/en.json';
+import fr from './locales/fr.json';
+import it from './locales/it.json';
+import nb from './locales/nb.json';
+import sv from './locales/sv.json';
 
 export type Translation = typeof en;
 
@@ -20,10 +26,10 @@ interface Language {
 
 export const languages: Record<Locale, Language> = {
   en: { name: 'English', translation: en, dateLocale: enDates },
-  da: { name: 'Dansk', translation: en, dateLocale: daDates },
-  de: { name: 'Deutsch', translation: en, dateLocale: deDates },
-  fr: { name: 'Français', translation: en, dateLocale: frDates },
-  it: { name: 'Italiano', translation: en, dateLocale: itDates },
-  nb: { name: 'Norsk bokmål', translation: en, dateLocale: nbDates },
-  sv: { name: 'Svenska', translation: en, dateLocale: svDates },
+  da: { name: 'Dansk', translation: da, dateLocale: daDates },
+  de: { name: 'Deutsch', translation: de, dateLocale: deDates },
+  fr: { name: 'Français', translation: fr, dateLocale: frDates },
+  it: { name: 'Italiano', translation: it, dateLocale: itDates },
+  nb: { name: 'Norsk bokmål', translation: nb, dateLocale: nbDates },
+  sv: { name: 'Svenska', translation: sv, dateLocale: svDates },
 };
