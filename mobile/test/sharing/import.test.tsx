@@ -137,7 +137,7 @@ describe('the commit', () => {
     await openSharingAsOwner();
     await pickFile(THREE_EVENT_FILE);
     await findSummary(3, 0, 0);
-    setNetworkState('timeout');
+    setNetworkState('slow');
     await pressButton('Import');
     await screen.findByText(/^This is taking too long/);
     setNetworkState('online');
