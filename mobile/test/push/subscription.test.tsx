@@ -22,8 +22,14 @@ import {
 
 const OFFER_TITLE = 'Know when plans change';
 
-async function setSwitch(name: string, value: boolean) {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+/** Testing Library's role query and `toBeChecked` do not recognize Android's native switch. */
+function getSwitchValue(label: string) {
+  const { props } = screen.getByLabelText(label);
+  return props.on ?? props.value;
+}
+
+async function setSwitch(label: string, value: boolean) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
 }
 
 async function fetchPushEnabled(user: TestUser, { id }: Property) {
@@ -63,7 +69,7 @@ describe('Settings', () => {
     await setSwitch('Solbakken', true);
 
     await screen.findByText(/This is taking too long/);
-    expect(screen.getByRole('switch', { name: 'Solbakken' })).not.toBeChecked();
+    expect(getSwitchValue('Solbakken')).toBe(false);
   });
 
   test('links to the system settings after the permission is denied', async () => {
