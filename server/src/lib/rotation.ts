@@ -1,4 +1,5 @@
-import { getISOWeek, parseISO } from 'date-fns';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { parseISO } from 'date-fns/parseISO';
 import { daysInWeek } from 'date-fns/constants';
 import type { RotationWeek } from '../schemas/rotations.js';
 import type { StayReference } from '../schemas/stays.js';

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { countRows, type Database } from '../db/database.js';

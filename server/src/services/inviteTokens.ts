@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import type { Database } from '../db/database.js';

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { eq, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { countRows, runInTransaction, type Database } from '../db/database.js';

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { subHours, subMinutes } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import { and, desc, eq, gt, lte } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
 import { countRows, runInTransaction, type Database } from '../db/database.js';

@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { and, eq, gt } from 'drizzle-orm';
 import type { AppContext } from '../../context.js';
 import { runInTransaction } from '../../db/database.js';

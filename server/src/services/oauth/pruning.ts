@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, isNull, lte } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import {
