@@ -3,6 +3,7 @@ import helmet from 'helmet';
 import type { AppContext } from './context.js';
 import { createNotFoundError } from './lib/apiError.js';
 import { createSessionLoader } from './middleware/authentication.js';
+import { compressJsonResponses } from './middleware/compression.js';
 import { createErrorHandler } from './middleware/errorHandler.js';
 import { createRateLimiters } from './middleware/rateLimits.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
@@ -30,7 +31,7 @@ export function createApp(context: AppContext): Express {
   const { config, logger } = context;
   return express()
     .set('trust proxy', config.trustProxy)
-    .use(createRequestLogger(logger), helmet(), disableCaching)
+    .use(createRequestLogger(logger), helmet(), disableCaching, compressJsonResponses)
     .use(createSessionLoader(context), createRateLimiters(config.rateLimits))
     .use(
       createStayRouter(context),
