@@ -71,6 +71,12 @@ export function AppNavigator(): ReactElement {
         component={SettingsScreen}
         options={{ title: t('settings.title') }}
       />
+      {/* Not a modal: it opens Members, which iOS would then present as a second modal. */}
+      <Stack.Screen
+        name="DeleteAccount"
+        component={DeleteAccountScreen}
+        options={{ title: t('settings.deleteAccount.title') }}
+      />
       <Stack.Screen
         name="PhotoViewer"
         component={PhotoViewerScreen}
@@ -132,11 +138,6 @@ export function AppNavigator(): ReactElement {
           name="DeleteProperty"
           component={DeletePropertyScreen}
           options={{ title: t('settings.deleteProperty.title') }}
-        />
-        <Stack.Screen
-          name="DeleteAccount"
-          component={DeleteAccountScreen}
-          options={{ title: t('settings.deleteAccount.title') }}
         />
       </Stack.Group>
     </Stack.Navigator>

@@ -3,17 +3,14 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { useAccountDeletionPreviewQuery } from '../../hooks/account';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { ElevationContext } from '../../store/palette';
 import { BlockingProperties } from './BlockingProperties';
 import { DeleteAccountConfirmation } from './DeleteAccountConfirmation';
 
 export function DeleteAccountScreen(): ReactElement {
   return (
-    <ElevationContext value>
-      <Screen>
-        <DeletionPreview />
-      </Screen>
-    </ElevationContext>
+    <Screen>
+      <DeletionPreview />
+    </Screen>
   );
 }
 
