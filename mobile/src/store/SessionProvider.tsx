@@ -6,6 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import { AppState } from 'react-native';
 import { onSessionRejected, setSessionToken } from '../api/client';
 import type { Session, User } from '../api/generated';
 import { changeLanguage } from '../i18n/i18n';
@@ -56,11 +57,21 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
   );
 
   useEffect(() => {
-    loadSession(tokenStorage)
-      .then(applySession)
-      .catch((error: unknown) => console.warn('The stored session is unreadable', error))
-      .finally(() => setIsRestored(true));
-  }, [tokenStorage, applySession]);
+    if (user !== undefined) return;
+    function restoreSession(): void {
+      loadSession(tokenStorage)
+        .then(applySession)
+        .catch((error: unknown) => console.warn('The stored session is unreadable', error))
+        .finally(() => setIsRestored(true));
+    }
+
+    restoreSession();
+    // iOS can launch the app in the background while the keychain is locked.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') restoreSession();
+    });
+    return () => subscription.remove();
+  }, [user, tokenStorage, applySession]);
 
   useEffect(
     () =>

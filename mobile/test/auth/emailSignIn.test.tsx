@@ -8,6 +8,7 @@ import {
   createUniqueEmail,
   signInTestUser,
 } from '../support/factories';
+import { createFakeGateways } from '../support/fakeGateways';
 import { fillField, pressButton } from '../support/interactions';
 import { listRequests, setNetworkState } from '../support/network';
 import { listMail, readMailedCode } from '../support/outbox';
@@ -148,6 +149,18 @@ describe('session', () => {
     await submitCredentials(await createTestUser());
     await screen.findByText('Your properties');
     await restartApp(gateways);
+    expect(await screen.findByText('Welcome, Ingrid')).toBeOnTheScreen();
+  });
+
+  it('is restored in the foreground when the keychain was locked at launch', async () => {
+    const gateways = createFakeGateways();
+    jest
+      .spyOn(gateways.tokenStorage, 'getToken')
+      .mockRejectedValueOnce(new Error('errSecInteractionNotAllowed'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await renderApp({ user: await createTestUser(), gateways });
+    await screen.findByRole('button', { name: 'Sign in' });
+    setAppState('active');
     expect(await screen.findByText('Welcome, Ingrid')).toBeOnTheScreen();
   });
 
