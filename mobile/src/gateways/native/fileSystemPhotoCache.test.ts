@@ -20,7 +20,7 @@ jest.mock('expo-file-system', () => {
     delete() {
       mockFileUris.delete(this.uri);
     }
-    async move(destination: MockEntry) {
+    moveSync(destination: MockEntry) {
       this.delete();
       this.uri = destination.uri;
       mockFileUris.add(this.uri);
@@ -123,5 +123,14 @@ test('aborts the download of a photo that is not retained', async () => {
   void startLoad();
   await fileSystemPhotoCache.retainPhotos([]);
   await jest.runAllTimersAsync();
+  expect([...mockFileUris]).toEqual([]);
+});
+
+test('discards a download that finishes despite the abort', async () => {
+  downloadFile.mockImplementation(async (_url, destination) => {
+    mockFileUris.add(destination.uri);
+    return destination as File;
+  });
+  await Promise.all([startLoad(), fileSystemPhotoCache.retainPhotos([])]);
   expect([...mockFileUris]).toEqual([]);
 });

@@ -35,7 +35,10 @@ async function downloadPhoto(
   restartTimer();
   try {
     await File.downloadFileAsync(url, temporaryFile, { headers, signal, onProgress: restartTimer });
-    await temporaryFile.move(destination, { overwrite: true });
+    // A download that has finished natively resolves despite an abort. The move is synchronous, so
+    // that `retainPhotos` cannot run between this check and the file's arrival.
+    if (signal.aborted) throw new Error(`Download of ${url} was aborted`);
+    temporaryFile.moveSync(destination, { overwrite: true });
   } catch (error) {
     if (temporaryFile.exists) temporaryFile.delete();
     throw error;
