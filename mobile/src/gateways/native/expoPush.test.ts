@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { registerDeviceToken, unregisterDeviceToken } from '../../api/generated';
@@ -47,36 +48,41 @@ function subscribeToTaps(launchResponse: Notifications.NotificationResponse | nu
 beforeEach(() => jest.clearAllMocks());
 
 describe('onOpen', () => {
-  test('delivers a tap while the app runs', () => {
+  test('delivers a tap while the app runs', async () => {
     const { handler, emitTap } = subscribeToTaps();
     emitTap(createResponse());
+    await flushPromises();
     expect(handler.mock.calls).toEqual([[payload]]);
   });
 
-  test('delivers and clears the tap that started the app', () => {
+  test('delivers and clears the tap that started the app', async () => {
     const { handler } = subscribeToTaps(createResponse());
+    await flushPromises();
     expect(handler.mock.calls).toEqual([[payload]]);
     expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 
-  test('delivers the launch tap once when the listener repeats it', () => {
+  test('delivers the launch tap once when the listener repeats it', async () => {
     const response = createResponse();
     const { handler, emitTap } = subscribeToTaps(response);
     emitTap(response);
+    await flushPromises();
     expect(handler).toHaveBeenCalledTimes(1);
   });
 
-  test('delivers a later notification that reuses an identifier', () => {
+  test('delivers a later notification that reuses an identifier', async () => {
     const identifier = randomUUID();
     const { handler, emitTap } = subscribeToTaps(createResponse({ identifier, date: 1 }));
     emitTap(createResponse({ identifier, date: 2 }));
+    await flushPromises();
     expect(handler).toHaveBeenCalledTimes(2);
   });
 
-  test('ignores a malformed payload', () => {
+  test('ignores a malformed payload', async () => {
     const { handler } = subscribeToTaps(
       createResponse({ data: { ...payload, startDate: 'July' } }),
     );
+    await flushPromises();
     expect(handler).not.toHaveBeenCalled();
   });
 

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 import { registerDeviceToken, unregisterDeviceToken } from '../../api/generated';
 import type { DeviceToken, PushGateway, PushPayload, PushPermission } from '../PushGateway';
+import { recordTap } from './tapHistory';
 
 /** The server names this channel in every Android message. */
 const CHANNEL_ID = 'stays';
@@ -14,9 +15,6 @@ const payloadSchema = z.object({
   action: z.enum(['created', 'changed', 'removed']),
   startDate: z.iso.date(),
 });
-
-/** Android can deliver the tap that started the app twice. */
-const handledTapIds = new Set<string>();
 
 function parsePermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
   const isProvisional = status.ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
@@ -37,17 +35,15 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
-function deliverTap(
+async function deliverTap(
   { notification }: Notifications.NotificationResponse,
   handler: (payload: PushPayload) => void,
-): void {
+): Promise<void> {
   Notifications.clearLastNotificationResponse();
   // A notification that replaces another one reuses its identifier.
-  const tapId = `${notification.request.identifier}/${notification.date}`;
-  if (handledTapIds.has(tapId)) return;
-  handledTapIds.add(tapId);
+  const isNewTap = await recordTap(`${notification.request.identifier}/${notification.date}`);
   const payload = payloadSchema.safeParse(notification.request.content.data);
-  if (payload.success) handler(payload.data);
+  if (isNewTap && payload.success) handler(payload.data);
 }
 
 /** Without a handler, a notification that arrives in the foreground is not shown. */
@@ -90,11 +86,11 @@ export const expoPush: PushGateway = {
 
   onOpen(handler) {
     Notifications.setNotificationHandler(foregroundHandler);
-    const subscription = Notifications.addNotificationResponseReceivedListener((response) =>
-      deliverTap(response, handler),
+    const subscription = Notifications.addNotificationResponseReceivedListener(
+      (response) => void deliverTap(response, handler),
     );
     const pendingResponse = Notifications.getLastNotificationResponse();
-    if (pendingResponse) deliverTap(pendingResponse, handler);
+    if (pendingResponse) void deliverTap(pendingResponse, handler);
     return () => {
       subscription.remove();
       Notifications.setNotificationHandler(null);
