@@ -10,6 +10,18 @@ interface UploadResponses {
   '/imports/commit': CommitImportResponse;
 }
 
+const MAX_SEND_BUFFER_BYTES = 1_000_000;
+const MIN_UPLINK_BYTES_PER_MS = 10;
+
+/**
+ * Progress counts the bytes written to the socket's send buffer, which can hold a whole photo. No
+ * event fires while the buffer drains, so the timeout includes that time.
+ */
+function getIdleTimeoutMs(writtenByteCount: number): number {
+  const bufferedByteCount = Math.min(writtenByteCount, MAX_SEND_BUFFER_BYTES);
+  return REQUEST_TIMEOUT_MS + bufferedByteCount / MIN_UPLINK_BYTES_PER_MS;
+}
+
 /**
  * Posts `formData` and reports progress from 0 to 1. The timeout restarts with each progress event,
  * so that an upload on a slow connection can finish.
@@ -20,9 +32,9 @@ export async function postFormData<Path extends keyof UploadResponses>(
   onProgress: (progress: number) => void,
 ): Promise<UploadResponses[Path]> {
   const controller = new AbortController();
-  const startTimer = (): ReturnType<typeof setTimeout> =>
-    setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  let timer = startTimer();
+  const startTimer = (writtenByteCount: number): ReturnType<typeof setTimeout> =>
+    setTimeout(() => controller.abort(), getIdleTimeoutMs(writtenByteCount));
+  let timer = startTimer(0);
   try {
     const response = await client.instance.post<UploadResponses[Path]>(getApiUrl(path), formData, {
       headers: getAuthorizationHeaders(),
@@ -30,17 +42,14 @@ export async function postFormData<Path extends keyof UploadResponses>(
       signal: controller.signal,
       onUploadProgress: (event) => {
         clearTimeout(timer);
-        timer = startTimer();
+        timer = startTimer(event.loaded);
         onProgress(Math.min(event.progress ?? 0, 1));
       },
     });
     return response.data;
   } catch (error) {
     if (!controller.signal.aborted) throw error;
-    throw new AxiosError(
-      `Upload to ${path} made no progress for ${REQUEST_TIMEOUT_MS} ms`,
-      AxiosError.ECONNABORTED,
-    );
+    throw new AxiosError(`Upload to ${path} exceeded its idle timeout`, AxiosError.ECONNABORTED);
   } finally {
     clearTimeout(timer);
   }
