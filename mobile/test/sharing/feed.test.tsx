@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { getProperty, resetFeed } from '../../src/api/generated';
@@ -138,6 +138,15 @@ describe('Download invite', () => {
     setNetworkState('offline');
     await pressButton('Download invite');
     expect(share.sharedFiles).toHaveLength(1);
+  });
+
+  test('opens one share sheet on a double tap', async () => {
+    const { share } = await openStayAsViewer();
+    const shareFile = jest.spyOn(share, 'shareCalendarFile').mockReturnValue(new Promise(() => {}));
+    const button = screen.getByRole('button', { name: 'Download invite' });
+    await userEvent.press(button);
+    await userEvent.press(button);
+    expect(shareFile).toHaveBeenCalledTimes(1);
   });
 
   test('reports a share sheet that fails to open', async () => {

@@ -167,6 +167,13 @@ describe('picking a file', () => {
     expect(await screen.findByText(/^That file could not be opened/)).toBeOnTheScreen();
   });
 
+  test('is disabled while the picker is open', async () => {
+    await openSharingAsOwner();
+    jest.mocked(getDocumentAsync).mockReturnValueOnce(new Promise(() => {}));
+    await pressButton(/^Import \.ics file/);
+    expect(screen.getByRole('button', { name: /^Import \.ics file/ })).toBeDisabled();
+  });
+
   test('is disabled offline', async () => {
     await openSharingAsOwner();
     setNetworkState('offline');

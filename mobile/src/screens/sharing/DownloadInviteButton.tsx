@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Property, Stay } from '../../api/generated';
 import { Button } from '../../components/Button';
@@ -16,6 +16,8 @@ export function DownloadInviteButton({ stay, property }: DownloadInviteButtonPro
   const { t } = useTranslation();
   const { share } = useGateways();
   const { showError } = useToast();
+  // Android rejects a second request while the share sheet is opening.
+  const [isSharing, setIsSharing] = useState(false);
 
   function shareInvite(): void {
     const content = serializeInvite({
@@ -27,12 +29,19 @@ export function DownloadInviteButton({ stay, property }: DownloadInviteButtonPro
       location: property.address ?? property.name,
       createdAt: new Date(),
     });
+    setIsSharing(true);
     share
       .shareCalendarFile({ fileName: getInviteFileName(property.name, stay.startDate), content })
-      .catch(() => showError(t('sharing.invite.failed')));
+      .catch(() => showError(t('sharing.invite.failed')))
+      .finally(() => setIsSharing(false));
   }
 
   return (
-    <Button icon="download-outline" label={t('sharing.invite.download')} onPress={shareInvite} />
+    <Button
+      icon="download-outline"
+      label={t('sharing.invite.download')}
+      loading={isSharing}
+      onPress={shareInvite}
+    />
   );
 }

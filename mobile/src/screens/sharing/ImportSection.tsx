@@ -15,12 +15,11 @@ import { useImportFlow } from './useImportFlow';
 export function ImportSection({ property }: { property: Property }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { preview, commit, pickerError, isSheetHidden, pickFile, closeSheet } = useImportFlow(
-    property.id,
-  );
+  const { preview, commit, pickerError, isPicking, isSheetHidden, pickFile, closeSheet } =
+    useImportFlow(property.id);
 
   return (
-    <Section title={t('import.section')}>
+    <Section title={t('import.section')} hint={isOnline ? undefined : t('import.offline')}>
       {!!pickerError && <InlineError message={pickerError} />}
       {preview.isError && (
         <RequestError error={preview.error} onRetry={() => preview.mutate(preview.variables)} />
@@ -37,9 +36,9 @@ export function ImportSection({ property }: { property: Property }): ReactElemen
           <ListRow
             leading={<IconDisc icon="document-text-outline" tone="success" />}
             title={t('import.action')}
-            subtitle={t(isOnline ? 'import.sources' : 'import.offline')}
+            subtitle={t('import.sources')}
             chevron
-            disabled={!isOnline}
+            disabled={!isOnline || isPicking}
             onPress={() => void pickFile()}
           />
         </RowGroup>

@@ -12,6 +12,8 @@ interface ImportFlow {
   commit: ImportMutation;
   /** Why the last pick did not start an upload. */
   pickerError: string | null;
+  /** The system picker rejects a second request while it is open. */
+  isPicking: boolean;
   isSheetHidden: boolean;
   pickFile: () => Promise<void>;
   closeSheet: () => void;
@@ -22,6 +24,7 @@ export function useImportFlow(propertyId: string): ImportFlow {
   const preview = usePreviewImport(propertyId);
   const commit = useCommitImport(propertyId);
   const [pickerError, setPickerError] = useState<string | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
   const [wasClosedDuringCommit, setWasClosedDuringCommit] = useState(false);
 
   function resetFlow(): void {
@@ -39,6 +42,7 @@ export function useImportFlow(propertyId: string): ImportFlow {
 
   async function pickFile(): Promise<void> {
     resetFlow();
+    setIsPicking(true);
     try {
       // Android labels .ics files with many MIME types, so a filter would hide some of them.
       const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
@@ -50,9 +54,11 @@ export function useImportFlow(propertyId: string): ImportFlow {
       }
     } catch {
       setPickerError(t('import.pickerFailed'));
+    } finally {
+      setIsPicking(false);
     }
   }
 
   const isSheetHidden = wasClosedDuringCommit && commit.isPending;
-  return { preview, commit, pickerError, isSheetHidden, pickFile, closeSheet };
+  return { preview, commit, pickerError, isPicking, isSheetHidden, pickFile, closeSheet };
 }
