@@ -12,6 +12,7 @@ import {
   createTestUser,
   createUniqueEmail,
 } from '../support/factories';
+import { createFakeGateways } from '../support/fakeGateways';
 import { fillField, pressButton } from '../support/interactions';
 import { setNetworkState } from '../support/network';
 import { readInviteToken } from '../support/outbox';
@@ -63,6 +64,21 @@ describe('property card', () => {
     await createTestStay(owner, property, { startDate: getDateFromToday(0) });
     await renderApp({ user: await addMember(owner, property, 'viewer') });
     expect(await screen.findByText(/^Ingrid Berg is there until \d/)).toBeOnTheScreen();
+  });
+});
+
+describe('pull to refresh', () => {
+  it('ends although the system never supplies a push token', async () => {
+    const gateways = createFakeGateways();
+    gateways.push.permission = 'granted';
+    const getDeviceToken = jest
+      .spyOn(gateways.push, 'getDeviceToken')
+      .mockReturnValue(new Promise(() => {}));
+    await renderApp({ user: await createTestUser(), gateways });
+    await waitFor(() => expect(getDeviceToken).toHaveBeenCalled());
+    const refreshControl = screen.UNSAFE_getByType(RefreshControl);
+    fireEvent(refreshControl, 'refresh');
+    await waitFor(() => expect(refreshControl.props.refreshing).toBe(false));
   });
 });
 

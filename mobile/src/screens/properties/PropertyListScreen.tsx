@@ -22,9 +22,11 @@ export function PropertyListScreen({ navigation }: AppScreenProps<'PropertyList'
   useInviteLinkNavigation();
   useRefetchOnFocus(propertiesQuery.refetch);
 
-  function refreshList(): Promise<void> {
+  /** Waits only for the list: a photo or the push token can take minutes on poor signal. */
+  function refreshList(): Promise<unknown> {
     acceptInvites();
-    return queryClient.invalidateQueries();
+    void queryClient.invalidateQueries();
+    return propertiesQuery.refetch({ cancelRefetch: false });
   }
 
   return (
