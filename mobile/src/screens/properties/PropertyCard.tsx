@@ -30,17 +30,17 @@ export function PropertyCard({ property, onPress }: PropertyCardProps): ReactEle
           <CabinIllustration scene={getCoverScene(property.id)} style={styles.cover} />
         )}
         <View style={styles.details}>
-          <View style={styles.labels}>
-            <Text variant="heading" numberOfLines={2}>
+          <View style={styles.titleRow}>
+            <Text variant="heading" numberOfLines={2} style={styles.name}>
               {property.name}
             </Text>
-            {!!statusText && (
-              <Text variant="caption" color="textSecondary" numberOfLines={2}>
-                {statusText}
-              </Text>
-            )}
+            <RoleBadge role={property.role} />
           </View>
-          <RoleBadge role={property.role} />
+          {!!statusText && (
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {statusText}
+            </Text>
+          )}
         </View>
       </Card>
     </Touchable>
@@ -55,10 +55,8 @@ export function PropertyCardSkeleton(): ReactElement {
       <Card>
         <View style={styles.cover} />
         <View style={styles.details}>
-          <View style={styles.labels}>
-            <View style={[styles.skeletonLine, styles.skeletonName]} />
-            <View style={[styles.skeletonLine, styles.skeletonStatus]} />
-          </View>
+          <View style={[styles.skeletonLine, styles.skeletonName]} />
+          <View style={[styles.skeletonLine, styles.skeletonStatus]} />
         </View>
       </Card>
     </View>
@@ -69,13 +67,12 @@ const useStyles = createStyles((colors) => ({
   cover: { width: '100%', aspectRatio: 1.9, backgroundColor: colors.surfaceRaised },
   details: {
     minHeight: 72,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  labels: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flex: 1 },
   skeletonLine: { borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
   skeletonName: { width: '40%', height: 16 },
   skeletonStatus: { width: '60%', height: 10, marginTop: spacing.sm },
