@@ -31,7 +31,7 @@ test('settings, as an owner', async ({ page, context, signIn, capture, t }) => {
   await clickButton(page, t('settings.deleteAccount.title'));
   await expect(page.getByText(t('settings.deleteAccount.message'))).toBeVisible();
   await capture('settings-delete-account');
-  await clickButton(page, t('common.close'));
+  await clickButton(page, t('common.back'));
 
   await context.setOffline(true);
   await expect(page.getByRole('button', { name: t('settings.property.title') })).toBeDisabled();
@@ -73,7 +73,7 @@ test('account deletion with an own property', async ({ page, signIn, capture, t 
   await clickButton(page, t('settings.deleteAccount.title'));
   await expect(page.getByText(t('settings.deleteAccount.deletedTitle'))).toBeVisible();
   await capture('settings-delete-account-with-property');
-  await clickButton(page, t('common.close'));
+  await clickButton(page, t('common.back'));
 
   await addMember(owner, property, 'viewer');
   await clickButton(page, t('settings.deleteAccount.title'));
