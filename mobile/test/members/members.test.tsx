@@ -34,6 +34,20 @@ describe('list', () => {
     expect(screen.getByRole('button', { name: /Ole Dahl/ })).toHaveTextContent(/Maintainer/);
   });
 
+  test('lists the current user first and the others by name', async () => {
+    const { owner, property, member } = await createSharedProperty('viewer');
+    await addMember(owner, property, 'viewer', { displayName: 'Anne Vik' });
+
+    await renderPropertyScreen(member, 'Members');
+
+    await screen.findByText('3 members');
+    expect(screen.getAllByText(/Anne Vik|Ingrid Berg|Ole Dahl/)).toEqual([
+      screen.getByText(/Ole Dahl/),
+      screen.getByText('Anne Vik'),
+      screen.getByText('Ingrid Berg'),
+    ]);
+  });
+
   test.each(['maintainer', 'viewer'] as const)('is read-only for a %s', async (role) => {
     const { member } = await createSharedProperty(role);
 

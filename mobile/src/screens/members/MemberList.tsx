@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { Member, Property } from '../../api/generated';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { getCurrentLocale } from '../../i18n/i18n';
+import { useCurrentUser } from '../../store/session';
 import { isOnlyOwner } from './isOnlyOwner';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
+import { sortMembers } from './sortMembers';
 
 interface MemberListProps {
   property: Property;
@@ -14,6 +17,7 @@ interface MemberListProps {
 
 export function MemberList({ property, members }: MemberListProps): ReactElement {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
   const selectedMember = members.find(({ id }) => id === selectedMemberId);
   const canManageMembers = property.permissions.includes('manageMembers');
@@ -21,7 +25,7 @@ export function MemberList({ property, members }: MemberListProps): ReactElement
     <>
       <Section title={t('members.memberCount', { count: members.length })}>
         <RowGroup>
-          {members.map((member) => (
+          {sortMembers(members, user.id, getCurrentLocale()).map((member) => (
             <MemberRow
               key={member.id}
               member={member}
