@@ -3,6 +3,7 @@ import type { Property } from '../../api/generated';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { usePropertyQuery } from '../../hooks/properties';
+import { ElevationContext } from '../../store/palette';
 
 interface PropertyLoaderProps {
   propertyId: string;
@@ -14,8 +15,10 @@ export function PropertyLoader({ propertyId, children }: PropertyLoaderProps): R
   const propertyQuery = usePropertyQuery(propertyId);
   if (propertyQuery.data) return children(propertyQuery.data);
   return (
-    <Screen>
-      <QueryFallback query={propertyQuery} />
-    </Screen>
+    <ElevationContext value>
+      <Screen>
+        <QueryFallback query={propertyQuery} />
+      </Screen>
+    </ElevationContext>
   );
 }

@@ -1,13 +1,10 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardController,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
 import { FormScreen } from '../../components/FormScreen';
 import { RequestError } from '../../components/RequestError';
 import type { HouseSectionEditor, HouseSectionFields } from '../../hooks/useHouseSectionEditor';
+import { useScrollToError } from '../../hooks/useScrollToError';
 import { useToast } from '../../store/toast';
 import { ConflictNotice } from './ConflictNotice';
 import type { HouseSectionName } from './houseSections';
@@ -27,19 +24,11 @@ export function SectionForm<Values extends FieldValues, Draft extends HouseSecti
 }: SectionFormProps<Values, Draft>): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { error, conflictingProperty } = editor;
+  const scrollViewRef = useScrollToError(error ?? conflictingProperty);
   const saveSection = form.handleSubmit((draft) =>
     editor.saveDraft(draft, () => toast.showSuccess(t('common.saved'))),
   );
-
-  // The reason for a failed save is at the top, which a long form has scrolled past.
-  useEffect(() => {
-    if (!error && !conflictingProperty) return;
-    void KeyboardController.dismiss().then(() =>
-      scrollViewRef.current?.scrollTo({ y: 0, animated: false }),
-    );
-  }, [error, conflictingProperty]);
 
   return (
     <FormScreen

@@ -9,31 +9,35 @@ import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { PhotoImage } from '../../components/PhotoImage';
-import { QueryFallback } from '../../components/QueryFallback';
 import { RequestError } from '../../components/RequestError';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { useUpdatePhoto } from '../../hooks/photos';
-import { usePropertyQuery } from '../../hooks/properties';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { trimBefore } from '../../lib/validation';
 import type { AppScreenProps } from '../../navigation/routes';
 import { useToast } from '../../store/toast';
+import { PropertyLoader } from '../house/PropertyLoader';
 
 const captionSchema = z.object({ caption: trimBefore(zUpdatePhotoRequest.shape.caption) });
 
 export function EditCaptionScreen({ route }: AppScreenProps<'EditCaption'>): ReactElement {
+  const { propertyId, photoId } = route.params;
+  return (
+    <PropertyLoader propertyId={propertyId}>
+      {({ photos }) => {
+        const photo = photos.find(({ id }) => id === photoId);
+        return photo ? <CaptionForm photo={photo} /> : <DeletedPhotoNotice />;
+      }}
+    </PropertyLoader>
+  );
+}
+
+function DeletedPhotoNotice(): ReactElement {
   const { t } = useTranslation();
-  const propertyQuery = usePropertyQuery(route.params.propertyId);
-  const photo = propertyQuery.data?.photos.find(({ id }) => id === route.params.photoId);
-  if (photo) return <CaptionForm photo={photo} />;
   return (
     <Screen>
-      {propertyQuery.data ? (
-        <EmptyState icon="images-outline" title={t('photos.delete.done')} />
-      ) : (
-        <QueryFallback query={propertyQuery} />
-      )}
+      <EmptyState icon="images-outline" title={t('photos.delete.done')} />
     </Screen>
   );
 }

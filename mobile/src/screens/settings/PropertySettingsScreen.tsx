@@ -6,15 +6,14 @@ import type { Property } from '../../api/generated';
 import { zCreatePropertyRequest } from '../../api/generated/zod.gen';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
-import { QueryFallback } from '../../components/QueryFallback';
 import { RequestError } from '../../components/RequestError';
 import { RowGroup } from '../../components/RowGroup';
-import { Screen } from '../../components/Screen';
-import { usePropertyQuery, useUpdatePropertySettings } from '../../hooks/properties';
+import { useUpdatePropertySettings } from '../../hooks/properties';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { trimBefore } from '../../lib/validation';
 import type { AppScreenProps } from '../../navigation/routes';
 import { useToast } from '../../store/toast';
+import { PropertyLoader } from '../house/PropertyLoader';
 import { TimeZonePicker } from './TimeZonePicker';
 
 const settingsSchema = z.object({
@@ -25,12 +24,10 @@ const settingsSchema = z.object({
 export function PropertySettingsScreen({
   route,
 }: AppScreenProps<'PropertySettings'>): ReactElement {
-  const propertyQuery = usePropertyQuery(route.params.propertyId);
-  if (propertyQuery.data) return <PropertySettingsForm property={propertyQuery.data} />;
   return (
-    <Screen>
-      <QueryFallback query={propertyQuery} />
-    </Screen>
+    <PropertyLoader propertyId={route.params.propertyId}>
+      {(property) => <PropertySettingsForm property={property} />}
+    </PropertyLoader>
   );
 }
 
