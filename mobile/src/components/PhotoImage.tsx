@@ -4,7 +4,7 @@ import type { Photo } from '../api/generated';
 import type { PhotoSize } from '../api/photoSource';
 import { usePhotoUri } from '../hooks/usePhotoUri';
 
-interface PhotoImageProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+interface PhotoImageProps extends Pick<ImageProps, 'style' | 'allowDownscaling'> {
   photo: Photo;
   size: PhotoSize;
 }

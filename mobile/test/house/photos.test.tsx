@@ -163,7 +163,7 @@ describe('viewing', () => {
     expect(await screen.findByText('3 / 3')).toBeOnTheScreen();
   });
 
-  test('shows the caption of the photo that the viewer was swiped to', async () => {
+  test('shows the caption of the next photo in the viewer', async () => {
     const { owner, photoIds } = await createTestHouse({}, 3);
     await updatePhoto({
       client: owner.client,
@@ -173,8 +173,14 @@ describe('viewing', () => {
     await renderApp({ user: owner });
     await openHouseInfo();
     await pressButton('Photo 1 of 3');
-    await screen.findByRole('button', { name: 'Close' });
-    swipeToPhoto(1);
+    await pressButton('Next photo');
     expect(await screen.findByText('The lake')).toBeOnTheScreen();
+  });
+
+  test('has no paging buttons in the viewer of a single photo', async () => {
+    await renderHouseInfo({}, 1);
+    await pressButton('Photo 1 of 1');
+    await screen.findByRole('button', { name: 'Close' });
+    expect(screen.queryByRole('button', { name: 'Next photo' })).toBeNull();
   });
 });

@@ -35,7 +35,6 @@ export function HouseHero({ property, height }: HouseHeroProps): ReactElement {
       ) : (
         <PhotoPager
           photos={photos}
-          contentFit="cover"
           onIndexChange={setPageIndex}
           onPhotoPress={(photoIndex) =>
             navigation.navigate('PhotoViewer', { propertyId, photoIndex })

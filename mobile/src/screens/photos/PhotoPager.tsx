@@ -6,20 +6,12 @@ import { PhotoImage } from '../../components/PhotoImage';
 
 interface PhotoPagerProps {
   photos: Photo[];
-  contentFit: 'cover' | 'contain';
-  initialIndex?: number;
   onIndexChange: (photoIndex: number) => void;
   onPhotoPress: (photoIndex: number) => void;
 }
 
 /** One photo per page. It is as wide as the window and as tall as its parent. */
-export function PhotoPager({
-  photos,
-  contentFit,
-  initialIndex,
-  onIndexChange,
-  onPhotoPress,
-}: PhotoPagerProps): ReactElement {
+export function PhotoPager({ photos, onIndexChange, onPhotoPress }: PhotoPagerProps): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(0);
@@ -31,7 +23,6 @@ export function PhotoPager({
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         data={photos}
-        initialScrollIndex={initialIndex}
         initialNumToRender={2}
         windowSize={3}
         getItemLayout={(_photos, index) => ({ index, length: width, offset: width * index })}
@@ -46,12 +37,7 @@ export function PhotoPager({
             aria-label={t('photos.position', { position: index + 1, photoCount: photos.length })}
             onPress={() => onPhotoPress(index)}
           >
-            <PhotoImage
-              photo={item}
-              size="full"
-              contentFit={contentFit}
-              style={{ width, height }}
-            />
+            <PhotoImage photo={item} size="full" style={{ width, height }} />
           </Pressable>
         )}
       />

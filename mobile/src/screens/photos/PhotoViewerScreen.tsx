@@ -1,15 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '../../components/Text';
+import type { GalleryRefType } from 'react-native-zoom-toolkit';
 import { usePropertyQuery } from '../../hooks/properties';
 import type { AppScreenProps } from '../../navigation/routes';
 import { fixedColors, spacing } from '../../theme';
 import { OverlayButton } from './OverlayButton';
 import { OverlayLabel } from './OverlayLabel';
-import { PhotoPager } from './PhotoPager';
+import { PhotoGallery } from './PhotoGallery';
+import { PhotoViewerFooter } from './PhotoViewerFooter';
 
 export function PhotoViewerScreen({
   navigation,
@@ -18,36 +19,46 @@ export function PhotoViewerScreen({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const photos = usePropertyQuery(route.params.propertyId).data?.photos ?? [];
+  const galleryRef = useRef<GalleryRefType>(null);
   const [pageIndex, setPageIndex] = useState(route.params.photoIndex);
-  const [isCaptionVisible, setIsCaptionVisible] = useState(true);
+  const [isFooterVisible, setIsFooterVisible] = useState(true);
+  const photoCount = photos.length;
   // Another member can delete photos while the viewer is open.
-  const photoIndex = Math.min(pageIndex, photos.length - 1);
-  const caption = photos.length > 0 ? photos[photoIndex]?.caption : t('photos.emptyTitle');
+  const photoIndex = Math.min(pageIndex, photoCount - 1);
+
+  function showPhoto(targetIndex: number): void {
+    setPageIndex(targetIndex);
+    galleryRef.current?.setIndex(targetIndex);
+  }
+
+  /** Idempotent: a second `goBack` would close the screen below. */
+  function closeViewer(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   return (
-    <View style={styles.screen}>
+    <View testID="photo-viewer" style={styles.screen} onAccessibilityEscape={closeViewer}>
       <StatusBar style="light" />
       <View style={[styles.header, { top: insets.top + spacing.xs }]}>
-        <OverlayButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
-        <OverlayLabel
-          text={t('photos.counter', { position: photoIndex + 1, photoCount: photos.length })}
-        />
+        <OverlayButton icon="close" label={t('common.close')} onPress={closeViewer} />
+        {photoCount > 1 && (
+          <OverlayLabel text={t('photos.counter', { position: photoIndex + 1, photoCount })} />
+        )}
       </View>
-      {photos.length > 0 && (
-        <PhotoPager
+      {photoCount > 0 && (
+        <PhotoGallery
+          // The gallery does not clamp its index when `photos` shrinks.
+          key={photoCount}
+          ref={galleryRef}
           photos={photos}
-          contentFit="contain"
-          initialIndex={Math.min(route.params.photoIndex, photos.length - 1)}
+          initialIndex={photoIndex}
           onIndexChange={setPageIndex}
-          onPhotoPress={() => setIsCaptionVisible(!isCaptionVisible)}
+          onTap={() => setIsFooterVisible((isVisible) => !isVisible)}
+          onDismiss={closeViewer}
         />
       )}
-      {isCaptionVisible && !!caption && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
-          <Text selectable align="center" style={styles.caption}>
-            {caption}
-          </Text>
-        </View>
+      {isFooterVisible && (
+        <PhotoViewerFooter photos={photos} photoIndex={photoIndex} onSelect={showPhoto} />
       )}
     </View>
   );
@@ -65,13 +76,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  footer: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    padding: spacing.lg,
-    backgroundColor: fixedColors.scrim,
-  },
-  caption: { color: fixedColors.white },
 });

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Photo } from '../../api/generated';
+import { Text } from '../../components/Text';
+import { fixedColors, spacing } from '../../theme';
+import { OverlayButton } from './OverlayButton';
+
+interface PhotoViewerFooterProps {
+  photos: Photo[];
+  photoIndex: number;
+  onSelect: (photoIndex: number) => void;
+}
+
+/** The caption, between buttons that replace the swipe for screen reader users. */
+export function PhotoViewerFooter({
+  photos,
+  photoIndex,
+  onSelect,
+}: PhotoViewerFooterProps): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const caption = photos.length > 0 ? photos[photoIndex]?.caption : t('photos.emptyTitle');
+  const hasMultiplePhotos = photos.length > 1;
+  if (!caption && !hasMultiplePhotos) return null;
+
+  return (
+    <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+      {hasMultiplePhotos && (
+        <OverlayButton
+          icon="chevron-back"
+          label={t('photos.previous')}
+          disabled={photoIndex === 0}
+          onPress={() => onSelect(photoIndex - 1)}
+        />
+      )}
+      <Text selectable align="center" style={styles.caption}>
+        {caption}
+      </Text>
+      {hasMultiplePhotos && (
+        <OverlayButton
+          icon="chevron-forward"
+          label={t('photos.next')}
+          disabled={photoIndex === photos.length - 1}
+          onPress={() => onSelect(photoIndex + 1)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    backgroundColor: fixedColors.scrim,
+  },
+  caption: { flex: 1, color: fixedColors.white },
+});
