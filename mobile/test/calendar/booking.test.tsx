@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { listInvites } from '../../src/api/generated';
 import {
   findDay,
@@ -17,6 +18,7 @@ import {
 } from '../support/factories';
 import { fillField, pressButton } from '../support/interactions';
 import { setNetworkState } from '../support/network';
+import { pauseRequests } from '../support/pauseRequests';
 
 async function openBookingForm(user: TestUser) {
   const gateways = await openNextMonth(user);
@@ -61,6 +63,31 @@ test('acceptance check 3: names the overlapping stay and saves nothing', async (
     await screen.findByText(/^Those nights overlap Ingrid Berg \(5 – 8 \w{3}.*\)$/),
   ).toBeOnTheScreen();
   expect(await listSavedStays(owner, property)).toEqual([existingStay]);
+});
+
+test('scrolls to the error of a failed save', async () => {
+  const { owner, property } = await createOwnerWithProperty();
+  await createTestStay(owner, property, getNextMonthRange(5, 8));
+  await openBookingForm(owner);
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false }));
+});
+
+test('reports a save that fails after the form was closed', async () => {
+  const { owner, property } = await createOwnerWithProperty();
+  await createTestStay(owner, property, getNextMonthRange(5, 8));
+  await openBookingForm(owner);
+  const resumeRequests = pauseRequests();
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Save', busy: true });
+
+  await pressButton('Close');
+  resumeRequests();
+
+  expect(await screen.findByText(/^Those nights overlap/)).toBeOnTheScreen();
 });
 
 test('rejects a malformed guest email beside the field', async () => {

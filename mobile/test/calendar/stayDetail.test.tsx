@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deleteStay, updateStay, type CreateStayRequest, type Stay } from '../../src/api/generated';
 import {
   findAvailableDay,
+  findDay,
   getNextMonthDate,
   getNextMonthRange,
   listSavedStays,
@@ -11,6 +12,7 @@ import {
 } from '../support/calendar';
 import { createOwnerWithProperty, createTestStay } from '../support/factories';
 import { fillField, pressButton } from '../support/interactions';
+import { pauseRequests } from '../support/pauseRequests';
 
 async function openCalendarWithStay(fields: Partial<CreateStayRequest> = {}) {
   const { owner, property } = await createOwnerWithProperty();
@@ -69,6 +71,21 @@ describe('Stay detail', () => {
     await dialog.pressConfirm();
 
     expect(await findAvailableDay(getNextMonthDate(5))).toBeOnTheScreen();
+  });
+
+  test('reports a deletion that fails after the sheet was closed', async () => {
+    const { dialog, editOnOtherDevice } = await openCalendarWithStay();
+    await findDay(getNextMonthDate(5), 'booked, Ingrid Berg');
+    const resumeRequests = pauseRequests();
+    await pressStayBar('Ingrid Berg');
+    await pressButton('Delete');
+    await dialog.pressConfirm();
+    await editOnOtherDevice({ title: 'Ski trip' });
+
+    await pressButton('Close');
+    resumeRequests();
+
+    expect(await screen.findByText(/^This stay changed/)).toBeOnTheScreen();
   });
 
   test('keeps the stay when the deletion is cancelled', async () => {

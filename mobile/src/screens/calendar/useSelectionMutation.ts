@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Stay } from '../../api/generated';
 import { useCreateStay, useMarkAvailable } from '../../hooks/stayMutations';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToastAfterUnmount } from '../../hooks/useErrorToastAfterUnmount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { countNights, type DateRange } from '../../lib/dates';
 import { getStayLabel } from '../../lib/stayLabels';
@@ -22,19 +22,11 @@ export function useSelectionMutation(
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorAfterUnmount = useErrorToastAfterUnmount();
   const requestConfirmation = useConfirmation();
   const creation = useCreateStay();
   const marking = useMarkAvailable();
   const [blockId] = useState(() => randomUUID());
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
 
   async function blockNights(): Promise<void> {
     await creation.mutateAsync({ id: blockId, propertyId, kind: 'blocked', ...range });
@@ -60,9 +52,6 @@ export function useSelectionMutation(
 
   return useMutation({
     mutationFn: (action) => (action === 'block' ? blockNights() : markAvailable()),
-    onError: (error) => {
-      // The sheet shows the error, unless the user closed it while the request was pending.
-      if (!isMountedRef.current) toast.showError(getErrorMessage(error));
-    },
+    onError: showErrorAfterUnmount,
   });
 }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Property, Stay } from '../../api/generated';
@@ -8,6 +9,7 @@ import { RequestError } from '../../components/RequestError';
 import { useDeleteStay } from '../../hooks/stayMutations';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useErrorToastAfterUnmount } from '../../hooks/useErrorToastAfterUnmount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getStayLabel } from '../../lib/stayLabels';
@@ -27,15 +29,17 @@ export function StayActions({ stay, property, onDeleted }: StayActionsProps): Re
   const toast = useToast();
   const isOnline = useIsOnline();
   const requestConfirmation = useConfirmation();
-  const deletion = useDeleteStay();
+  const showErrorAfterUnmount = useErrorToastAfterUnmount();
+  const { mutateAsync: requestDeletion } = useDeleteStay();
+  // These callbacks also run after the sheet has closed, unlike those passed to `mutate`.
+  const deletion = useMutation({
+    mutationFn: () => requestDeletion(stay),
+    onSuccess: () => toast.showSuccess(t('stays.deleted')),
+    onError: showErrorAfterUnmount,
+  });
 
   function deleteStay(): void {
-    deletion.mutate(stay, {
-      onSuccess: () => {
-        toast.showSuccess(t('stays.deleted'));
-        onDeleted();
-      },
-    });
+    deletion.mutate(undefined, { onSuccess: () => onDeleted() });
   }
 
   async function confirmDeletion(): Promise<void> {

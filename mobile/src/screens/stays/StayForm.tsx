@@ -8,6 +8,8 @@ import { FormTextField } from '../../components/FormTextField';
 import { RequestError } from '../../components/RequestError';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { useErrorToastAfterUnmount } from '../../hooks/useErrorToastAfterUnmount';
+import { useScrollToError } from '../../hooks/useScrollToError';
 import type { DateRange } from '../../lib/dates';
 import { useToast } from '../../store/toast';
 import { GuestSection } from './GuestSection';
@@ -33,6 +35,7 @@ export function StayForm({
 }: StayFormProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
+  const showErrorAfterUnmount = useErrorToastAfterUnmount();
   const offerGuestInvite = useGuestInviteOffer(property);
   const { control } = form;
   const { isDirty } = useFormState({ control });
@@ -45,7 +48,9 @@ export function StayForm({
       toast.showSuccess(t(savedStay ? 'stays.saved' : 'stays.booked'));
       if (stay.guestEmail !== savedStay?.guestEmail) await offerGuestInvite(stay);
     },
+    onError: showErrorAfterUnmount,
   });
+  const scrollViewRef = useScrollToError(submission.error);
 
   function submitForm(): void {
     setIsCalendarExpanded(false);
@@ -60,6 +65,7 @@ export function StayForm({
 
   return (
     <FormScreen
+      scrollViewRef={scrollViewRef}
       onSave={submitForm}
       isDirty={isDirty}
       isSaving={submission.isPending}
