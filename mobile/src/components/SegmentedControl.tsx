@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;
@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string | number>({
           <Touchable
             key={option.value}
             role="radio"
+            aria-label={option.accessibilityLabel}
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => selectValue(option.value)}

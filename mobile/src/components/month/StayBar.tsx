@@ -35,6 +35,7 @@ export function StayBar({ stay, segment, weekIndex, grid }: StayBarProps): React
   const guest = findGuestMember(stay, grid.members);
   const isBooked = stay.kind === 'booked';
   const name = getCalendarLabel(stay, t);
+  const isNarrow = segment.nightCount < MIN_NIGHTS_FOR_NAME;
   const hasOwnerWeekLabel =
     segment.nightCount >= MIN_NIGHTS_FOR_OWNER_WEEK && isOwnerWeek(stay, guest);
   const frame = {
@@ -52,7 +53,7 @@ export function StayBar({ stay, segment, weekIndex, grid }: StayBarProps): React
         styles.bar,
         frame,
         isBooked && { backgroundColor: getMemberColor(guest?.colorIndex ?? null) },
-        segment.nightCount < MIN_NIGHTS_FOR_NAME && styles.narrow,
+        isNarrow && styles.narrow,
         segment.continuesBefore && styles.openStart,
         segment.continuesAfter && styles.openEnd,
         pressed && styles.pressed,
@@ -61,14 +62,14 @@ export function StayBar({ stay, segment, weekIndex, grid }: StayBarProps): React
       {!isBooked && <Hatching width={frame.width} />}
       <Text
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        maxFontSizeMultiplier={isNarrow ? 1 : MAX_GRID_FONT_SCALE}
         style={[styles.label, !isBooked && styles.blockLabel]}
       >
         {isBooked && <Text style={styles.initials}>{getInitials(name)}</Text>}
-        {segment.nightCount >= MIN_NIGHTS_FOR_NAME && (isBooked ? ` ${getFirstName(name)}` : name)}
+        {!isNarrow && (isBooked ? ` ${getFirstName(name)}` : name)}
         {hasOwnerWeekLabel && ` · ${t('stays.ownerWeek')}`}
       </Text>
-      {guest?.role === 'owner' && <Icon name="key" size={11} style={styles.key} />}
+      {guest?.role === 'owner' && <Icon name="key" size={isNarrow ? 9 : 11} style={styles.key} />}
     </Pressable>
   );
 }
@@ -84,7 +85,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.blockedFill,
     overflow: 'hidden',
   },
-  narrow: { paddingLeft: 6, paddingRight: spacing.xs },
+  // Fits the widest initials and the key icon in one column of a 360-point window.
+  narrow: { paddingLeft: 5, paddingRight: 3 },
   openStart: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   openEnd: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   pressed: { opacity: 0.6 },

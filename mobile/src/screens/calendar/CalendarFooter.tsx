@@ -5,10 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getDeviceDate, getMonth } from '../../lib/dates';
 import { spacing } from '../../theme';
+import { FooterGradient } from './FooterGradient';
 import { PillButton } from './Pill';
 
 /** The space that the floating pills need above the bottom inset. */
-export const FOOTER_HEIGHT = 72;
+export const FOOTER_HEIGHT = 80;
 
 interface CalendarFooterProps {
   propertyId: string;
@@ -23,7 +24,10 @@ export const CalendarFooter = memo(function CalendarFooter({
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { bottom: Math.max(insets.bottom, spacing.sm) + spacing.xs }]}>
+    <View
+      style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.xs }]}
+    >
+      <FooterGradient />
       <PillButton
         label={t('calendar.today')}
         onPress={() => onMonthChange(getMonth(getDeviceDate()))}
@@ -40,11 +44,14 @@ export const CalendarFooter = memo(function CalendarFooter({
 const styles = StyleSheet.create({
   footer: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
     pointerEvents: 'box-none',
   },
 });

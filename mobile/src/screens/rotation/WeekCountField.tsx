@@ -18,7 +18,8 @@ export function WeekCountField({ value, onChange }: WeekCountFieldProps): ReactE
   const label = t('rotation.weekCountField');
   const presets = PRESET_WEEK_COUNTS.map((count) => ({
     value: count,
-    label: t('rotation.weekCount', { count }),
+    label: String(count),
+    accessibilityLabel: t('rotation.weekCount', { count }),
   }));
   return (
     <Section>
