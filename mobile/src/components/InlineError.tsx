@@ -1,14 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function InlineError({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   return (
     <View style={styles.row}>
       <Icon name="alert-circle" color="danger" />

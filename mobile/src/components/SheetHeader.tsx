@@ -28,7 +28,12 @@ export function SheetHeader({
     <View style={styles.header}>
       {leading}
       <View style={styles.labels}>
-        <Text role="heading" variant="heading" numberOfLines={titleLineCount}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={titleLineCount}
+          maxFontSizeMultiplier={1.5}
+        >
           {title}
         </Text>
         {!!subtitle && (

@@ -7,5 +7,5 @@ import type { ColorName } from '../theme';
 export function Spinner({ color = 'accent' }: { color?: ColorName }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  return <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} />;
+  return <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors[color]} />;
 }

@@ -32,7 +32,7 @@ export function StepperRow({ title, value, onChange, min, max }: StepperRowProps
         disabled={value <= min}
         onPress={() => changeValue(-1)}
       />
-      <Text aria-live="polite" weight="semibold" align="center" style={styles.value}>
+      <Text accessibilityLiveRegion="polite" weight="semibold" align="center" style={styles.value}>
         {value}
       </Text>
       <IconButton

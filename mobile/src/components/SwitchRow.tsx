@@ -26,7 +26,8 @@ export function SwitchRow({
       subtitle={subtitle}
       trailing={
         <Switch
-          aria-label={title}
+          // Switch does not map `aria-label` to the native prop.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Stay } from '../../api/generated';
 import { RowGroup } from '../../components/RowGroup';
 import { SheetHeader } from '../../components/SheetHeader';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { capitalizeText, type Formatter } from '../../i18n/formatter';
 import { areOverlapping, containsNight, countNights, getMonth } from '../../lib/dates';
@@ -29,20 +30,18 @@ export function SelectionSummary({
   const linkedStay =
     stays.find((stay) => areOverlapping(stay, range)) ??
     stays.find((stay) => containsNight(stay, getLastTappedDate(selection)));
+  const title = capitalizeText(formatSelection(selection, formatter));
   const subtitle = selection.endDate
     ? t('calendar.selection.leaving', {
         count: countNights(range),
         weekday: formatter.formatDate(selection.endDate, 'weekday'),
       })
     : t('calendar.selection.tapDeparture');
+  useAnnouncement(`${title}, ${subtitle}`);
 
   return (
     <>
-      <SheetHeader
-        title={capitalizeText(formatSelection(selection, formatter))}
-        subtitle={subtitle}
-        onClose={onClose}
-      />
+      <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
       {linkedStay && (
         <RowGroup>
           <StayRow stay={linkedStay} onPress={onStayPress} />

@@ -15,7 +15,7 @@ export function YearHeader({ year, onYearChange }: YearHeaderProps): ReactElemen
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <Text role="heading" aria-live="polite" variant="title" style={styles.title}>
+      <Text role="heading" accessibilityLiveRegion="polite" variant="title" style={styles.title}>
         {year}
       </Text>
       <IconButton
