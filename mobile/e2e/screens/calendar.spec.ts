@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { updateStay } from '../../src/api/generated';
+import { getYear } from '../../src/lib/dates';
 import { getMonthWeeks } from '../../src/lib/monthLayout';
 import { getDateFromToday, getDateInMonth } from '../../test/support/dates';
 import { addMember, createOwnerWithProperty, createTestStay } from '../../test/support/factories';
@@ -10,7 +11,7 @@ import { expect, test } from '../support/fixtures';
 function clickStayBar(page: Page, guestName: string) {
   return page
     .getByRole('button', { name: new RegExp(`^${guestName}, `) })
-    .first()
+    .last()
     .click();
 }
 
@@ -126,6 +127,23 @@ test('crowded six-week month with long names', async ({ page, signIn, capture, t
   await clickStayBar(page, displayName);
   await expect(page.getByText(t('stays.arrive'))).toBeInViewport();
   await capture('calendar-stay-detail-long');
+});
+
+test('selection and block across New Year', async ({ page, signIn, capture, t, language }) => {
+  const year = getYear(getDateFromToday(0));
+  await signIn((await createOwnerWithProperty()).owner);
+  await clickButton(page, /Solbakken/);
+  await advanceMonths(page, t('calendar.nextMonth'), 11 - new Date().getMonth());
+
+  await clickDay({ page, t, language }, `${year}-12-31`);
+  await clickButton(page, t('calendar.nextMonth'));
+  await clickDay({ page, t, language }, `${year + 1}-01-04`);
+  await capture('calendar-new-year-selection');
+
+  await clickButton(page, t('calendar.block'));
+  await clickStayBar(page, t('common.blocked'));
+  await expect(page.getByRole('status')).toBeHidden();
+  await capture('calendar-new-year-block');
 });
 
 test("viewer's day list", async ({ page, signIn, capture, t, language }) => {

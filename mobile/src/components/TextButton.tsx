@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { MIN_TOUCH_SIZE, spacing, type ColorName } from '../theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing, type ColorName } from '../theme';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,6 +13,7 @@ interface TextButtonProps {
   color?: ColorName;
   loading?: boolean;
   disabled?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +24,7 @@ export function TextButton({
   color = 'accent',
   loading = false,
   disabled,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
 }: TextButtonProps): ReactElement {
   return (
@@ -34,7 +36,12 @@ export function TextButton({
       style={[styles.button, style]}
     >
       {loading && <Spinner color={color} />}
-      <Text weight="semibold" color={color} style={styles.label}>
+      <Text
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { getYear } from '../../src/lib/dates';
 import {
   findDay,
   getNextMonthDate,
@@ -45,6 +46,30 @@ test('makes no request for a swipe within a year', async () => {
   await swipeToMonth(`${year}-07-01`);
 
   expect(listRequests()).toHaveLength(requestCount);
+});
+
+test('keeps the month when the pager reports offset 0', async () => {
+  const { owner } = await createOwnerWithProperty();
+  const size = { width: 390, height: 350 };
+  await openNextMonth(owner);
+
+  fireEvent.scroll(screen.getByTestId('month-pager'), {
+    nativeEvent: { contentOffset: { x: 0, y: 0 }, contentSize: size, layoutMeasurement: size },
+  });
+
+  expect(await findMonthHeading(getNextMonthDate(1))).toBeOnTheScreen();
+});
+
+test('draws one January bar for a stay across New Year', async () => {
+  const { owner, property } = await createOwnerWithProperty();
+  const year = getYear(getNextMonthDate(1));
+  const range = { startDate: `${year}-12-30`, endDate: `${year + 1}-01-02` };
+  await createTestStay(owner, property, { kind: 'blocked', title: 'Winter closure', ...range });
+  await openNextMonth(owner);
+
+  await swipeToMonth(`${year + 1}-01-01`);
+
+  expect(await screen.findAllByLabelText(/^Winter closure, /)).toHaveLength(1);
 });
 
 test('marks the stay in progress as "Here now"', async () => {

@@ -1,4 +1,5 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { palettes } from '../../src/theme';
 import {
   findDay,
@@ -78,6 +79,30 @@ describe('blocking', () => {
     await screen.findByText('4 nights blocked');
     expect(await listSavedStays(owner, property)).toHaveLength(1);
   });
+});
+
+test('clears the selection when a notification opens a stay', async () => {
+  const { owner, property } = await createOwnerWithProperty();
+  const { id: stayId, startDate } = await createTestStay(owner, property, getNextMonthRange(5, 8));
+  const { push } = await openNextMonth(owner);
+  await pressDay(getNextMonthDate(10));
+
+  act(() => push.emitOpen({ propertyId: property.id, stayId, startDate, action: 'changed' }));
+  await screen.findByText('Download invite');
+  await pressButton('Close');
+
+  expect(await findDay(getNextMonthDate(10))).not.toBeSelected();
+});
+
+test('announces the selected nights to the screen reader', async () => {
+  const { owner } = await createOwnerWithProperty();
+  await openNextMonth(owner);
+
+  await selectNextMonthRange(10, 19);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('9 nights'),
+  );
 });
 
 describe('Mark available', () => {

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import type { Property, Stay } from '../../api/generated';
@@ -12,7 +12,6 @@ import type { Selection } from '../../lib/selection';
 import { QueryFallback } from '../QueryFallback';
 import type { GridContext } from './gridContext';
 import { getColumnWidth } from './gridMetrics';
-import { MonthHeader } from './MonthHeader';
 import { MonthPager } from './MonthPager';
 import { MonthSkeleton } from './MonthSkeleton';
 import { WeekdayHeader } from './WeekdayHeader';
@@ -27,7 +26,6 @@ interface MonthCalendarProps {
   onStayPress?: (stay: Stay) => void;
   /** The stay being edited, whose nights are free to choose. */
   hiddenStayId?: string;
-  headerAction?: ReactNode;
 }
 
 /** A property's swipeable months with their stays, for the calendar and for picking dates in a form. */
@@ -39,7 +37,6 @@ export function MonthCalendar({
   onDayPress,
   onStayPress,
   hiddenStayId,
-  headerAction,
 }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -84,13 +81,11 @@ export function MonthCalendar({
 
   return (
     <View onLayout={handleLayout}>
-      <MonthHeader month={month} onMonthChange={onMonthChange}>
-        {headerAction}
-      </MonthHeader>
       <WeekdayHeader columnWidth={grid.columnWidth} />
       {yearQuery.data ? (
         <MonthPager
-          key={width}
+          // The window's width and the measured width differ in floating-point precision.
+          key={Math.round(width)}
           month={month}
           onMonthChange={onMonthChange}
           selection={selection}

@@ -26,7 +26,7 @@ export function MonthHeader({ month, onMonthChange, children }: MonthHeaderProps
     <View style={styles.header}>
       <Text
         role="heading"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="title"
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  // `adjustsFontSizeToFit` does not scale `lineHeight`. If that never fits, iOS uses a 4-point font.
+  title: { flex: 1, lineHeight: undefined },
   compactTitle: { fontSize: 24 },
-  year: { fontFamily: fonts.medium },
+  year: { fontFamily: fonts.medium, lineHeight: undefined },
 });

@@ -35,8 +35,8 @@ export function MonthPager({
   }, [month]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    // A list on a covered screen has no width, and its offset means nothing.
-    if (nativeEvent.layoutMeasurement.width === 0) return;
+    // A list reports offset 0 while it is hidden, and until it has reached `initialScrollIndex`.
+    if (nativeEvent.contentOffset.x === 0) return;
     const scrolledMonth = MONTHS[Math.round(nativeEvent.contentOffset.x / width)];
     if (!scrolledMonth || scrolledMonth === scrolledMonthRef.current) return;
     scrolledMonthRef.current = scrolledMonth;

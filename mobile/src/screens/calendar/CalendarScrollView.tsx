@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WEEK_HEIGHT } from '../../components/month/gridMetrics';
 import { PullToRefresh } from '../../components/PullToRefresh';
@@ -15,7 +16,8 @@ import { spacing } from '../../theme';
 import { FOOTER_HEIGHT } from './CalendarFooter';
 
 interface CalendarScrollViewProps extends PropsWithChildren {
-  /** The month, above `children`. */
+  month: string;
+  /** The grid of `month`, above `children`. */
   calendar: ReactNode;
   /** Null while the sheet is closed. */
   tappedDate: string | null;
@@ -25,6 +27,7 @@ interface CalendarScrollViewProps extends PropsWithChildren {
 
 /** Makes room for the open sheet, and scrolls the tapped week out from under it. */
 export function CalendarScrollView({
+  month,
   calendar,
   tappedDate,
   sheetHeight,
@@ -32,9 +35,15 @@ export function CalendarScrollView({
   children,
 }: CalendarScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const animated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const metricsRef = useRef({ viewportHeight: 0, calendarHeight: 0, scrollOffset: 0 });
   const coveredHeight = tappedDate ? sheetHeight + spacing.xl : insets.bottom + FOOTER_HEIGHT;
+
+  // A new month starts at its first week, where the departure day of a selection is likely to be.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated });
+  }, [month, animated]);
 
   useEffect(() => {
     if (!tappedDate) return;
@@ -44,8 +53,8 @@ export function CalendarScrollView({
     );
     const weekBottom = calendarHeight - laterWeeks.length * WEEK_HEIGHT;
     const minOffset = weekBottom - (viewportHeight - coveredHeight);
-    if (scrollOffset < minOffset) scrollViewRef.current?.scrollTo({ y: minOffset });
-  }, [tappedDate, coveredHeight]);
+    if (scrollOffset < minOffset) scrollViewRef.current?.scrollTo({ y: minOffset, animated });
+  }, [tappedDate, coveredHeight, animated]);
 
   return (
     <ScrollView

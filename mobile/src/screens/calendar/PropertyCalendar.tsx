@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Property, Stay } from '../../api/generated';
 import { Hint } from '../../components/Hint';
+import { MAX_GRID_FONT_SCALE } from '../../components/month/gridMetrics';
 import { MonthCalendar } from '../../components/month/MonthCalendar';
+import { MonthHeader } from '../../components/month/MonthHeader';
 import { TextButton } from '../../components/TextButton';
 import { useRefetchProperty } from '../../hooks/properties';
+import { useStaysQuery } from '../../hooks/stays';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getHiddenProps } from '../../lib/accessibility';
@@ -34,6 +37,10 @@ export function PropertyCalendar({ property, month, stayId }: PropertyCalendarPr
   const [selection, setSelection] = useState<Selection | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
   const canSelectRange = property.permissions.includes('editStays');
+  const year = getYear(month);
+  const isYearLoaded = !!useStaysQuery(property.id, year).data;
+  // Opening a stay ends the selection, also when a notification sets `stayId`.
+  if (stayId && selection) setSelection(null);
 
   const showMonth = useCallback(
     (nextMonth: string) => navigation.setParams({ month: nextMonth }),
@@ -46,10 +53,7 @@ export function PropertyCalendar({ property, month, stayId }: PropertyCalendarPr
   );
   const closeStay = useCallback(() => navigation.setParams({ stayId: undefined }), [navigation]);
   const openStay = useCallback(
-    (stay: Stay) => {
-      setSelection(null);
-      navigation.setParams({ stayId: stay.id });
-    },
+    (stay: Stay) => navigation.setParams({ stayId: stay.id }),
     [navigation],
   );
 
@@ -61,14 +65,6 @@ export function PropertyCalendar({ property, month, stayId }: PropertyCalendarPr
       selection={selection}
       onDayPress={selectDay}
       onStayPress={openStay}
-      headerAction={
-        <TextButton
-          label={t('calendar.year')}
-          onPress={() =>
-            navigation.navigate('Year', { propertyId: property.id, year: getYear(month) })
-          }
-        />
-      }
     />
   );
 
@@ -76,7 +72,15 @@ export function PropertyCalendar({ property, month, stayId }: PropertyCalendarPr
     <View style={styles.fill}>
       <View style={styles.fill} {...getHiddenProps(!!stayId)}>
         <CalendarToolbar property={property} />
+        <MonthHeader month={month} onMonthChange={showMonth}>
+          <TextButton
+            label={t('calendar.year')}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            onPress={() => navigation.navigate('Year', { propertyId: property.id, year })}
+          />
+        </MonthHeader>
         <CalendarScrollView
+          month={month}
           calendar={calendar}
           tappedDate={selection && getLastTappedDate(selection)}
           sheetHeight={sheetHeight}
@@ -90,11 +94,11 @@ export function PropertyCalendar({ property, month, stayId }: PropertyCalendarPr
             </Hint>
           )}
           <UpcomingStays property={property} onStayPress={openStay} />
-          <PushOffer property={property} />
+          {isYearLoaded && <PushOffer property={property} />}
         </CalendarScrollView>
         {!selection && <CalendarFooter propertyId={property.id} onMonthChange={showMonth} />}
       </View>
-      {selection && !stayId && (
+      {selection && (
         <SelectionSheet
           property={property}
           selection={selection}

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
 import { MonthCalendar } from '../../components/month/MonthCalendar';
+import { MonthHeader } from '../../components/month/MonthHeader';
 import { Section } from '../../components/Section';
 import { useFormatter } from '../../hooks/useFormatter';
 import { capitalizeText } from '../../i18n/formatter';
@@ -61,6 +62,7 @@ export function ArrivalField({ property, value, onChange }: ArrivalFieldProps): 
       )}
       {isExpanded && (
         <View style={styles.calendar}>
+          <MonthHeader month={month} onMonthChange={setMonth} />
           <MonthCalendar
             property={property}
             month={month}

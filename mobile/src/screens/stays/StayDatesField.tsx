@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Property } from '../../api/generated';
 import { MonthCalendar } from '../../components/month/MonthCalendar';
+import { MonthHeader } from '../../components/month/MonthHeader';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
@@ -68,7 +69,7 @@ function DateRangePicker({
     <View style={styles.picker}>
       <View style={styles.instruction}>
         <Text
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="callout"
           color="textSecondary"
           style={styles.instructionText}
@@ -77,6 +78,7 @@ function DateRangePicker({
         </Text>
         <TextButton label={t('common.done')} onPress={() => onExpandedChange(false)} />
       </View>
+      <MonthHeader month={month} onMonthChange={setMonth} />
       <MonthCalendar
         property={property}
         month={month}
