@@ -16,6 +16,13 @@ function findCalendar() {
   return screen.findByRole('button', { name: 'House info' });
 }
 
+/** Waits for the failed health probe too, which disables the buttons until the next probe. */
+async function reconnectAfterTimeout() {
+  await screen.findByText(/taking too long/);
+  await screen.findByText(/^Offline/);
+  setNetworkState('online');
+}
+
 /** Opens the setup of a new account, and skips to step `position` with the name Solbakken. */
 async function renderSetup(position: number) {
   const user = await createTestUser();
@@ -79,8 +86,7 @@ test('renames the same property after a lost response', async () => {
   await fillField('Property name', 'Solbakken');
   setNetworkState('responseTimeout');
   await pressButton('Next');
-  await screen.findByText(/taking too long/);
-  setNetworkState('online');
+  await reconnectAfterTimeout();
   await fillField('Property name', 'Fjellro');
   await pressButton('Next');
   await findStep(2);
@@ -143,8 +149,7 @@ test('returns to a failed upload instead of finishing', async () => {
   stubPickedImages(1);
   setNetworkState('timeout');
   await pressButton('Add photos');
-  await screen.findByText(/taking too long/);
-  setNetworkState('online');
+  await reconnectAfterTimeout();
   await pressButton('Next');
   await pressButton('Finish');
   await dialog.pressCancel();
@@ -189,4 +194,39 @@ test('asks before Skip drops a typed address', async () => {
   await fillField('Email', 'ole@example.com');
   await pressButton('Skip');
   expect((await dialog.findDialog()).title).toBe('Skip without inviting ole@example.com?');
+});
+
+test('asks before Skip drops typed facts', async () => {
+  const { dialog } = await renderSetup(2);
+  await fillField('Address', 'Solbakkvegen 12');
+  await pressButton('Skip');
+  expect((await dialog.findDialog()).title).toBe('Discard your changes?');
+});
+
+test('skips saved facts without confirmation', async () => {
+  await renderSetup(2);
+  await fillField('Address', 'Solbakkvegen 12');
+  await pressButton('Next');
+  await findStep(3);
+  await pressButton('Back');
+  await findStep(2);
+  await pressButton('Skip');
+  expect(await findStep(3)).toBeOnTheScreen();
+});
+
+test('asks before Skip drops a changed booking window', async () => {
+  const { dialog } = await renderSetup(4);
+  fireEvent.press(screen.getByText('6 months'));
+  await pressButton('Skip');
+  expect((await dialog.findDialog()).title).toBe('Discard your changes?');
+});
+
+test("finishes after the invite's response was lost", async () => {
+  await renderSetup(4);
+  await fillField('Email', createUniqueEmail());
+  setNetworkState('responseTimeout');
+  await pressButton('Finish');
+  await reconnectAfterTimeout();
+  await pressButton('Finish');
+  expect(await findCalendar()).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getErrorResponse } from '../../api/failure';
 import type { Property } from '../../api/generated';
 import { BookingWindowPicker } from '../../components/BookingWindowPicker';
 import { Button } from '../../components/Button';
@@ -12,6 +13,7 @@ import { Section } from '../../components/Section';
 import { useCreateInvite } from '../../hooks/invites';
 import { useUpdatePropertySettings } from '../../hooks/properties';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useDiscardDialog } from '../../hooks/useDiscardConfirmation';
 import { useInviteForm, type InviteValues } from '../../hooks/useInviteForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { RolePicker } from '../members/RolePicker';
@@ -33,6 +35,7 @@ export function InvitesStep({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardDialog();
   const showInviteToast = useInviteToast();
   const form = useInviteForm();
   const createInvite = useCreateInvite();
@@ -53,6 +56,10 @@ export function InvitesStep({
           form.reset({ email: '', role });
           onSent?.();
         },
+        onError: (error) => {
+          // An attempt whose response was lost has created the invite.
+          if (getErrorResponse(error)?.code === 'invite_already_pending') onSent?.();
+        },
       },
     );
   }
@@ -66,14 +73,18 @@ export function InvitesStep({
     void form.handleSubmit((values) => sendInvite(values, saveWindowAndComplete))();
   }
 
-  async function skipStep(): Promise<void> {
+  async function confirmSkip(): Promise<boolean> {
     const email = getTypedEmail();
-    const confirmation = {
+    if (!email) return bookingWindowMonths === property.bookingWindowMonths || confirmDiscard();
+    return requestConfirmation({
       title: t('setup.skipInvite.title', { email }),
       message: t('setup.skipInvite.message'),
       confirmLabel: t('setup.skip'),
-    };
-    if (!email || (await requestConfirmation(confirmation))) onComplete();
+    });
+  }
+
+  async function skipStep(): Promise<void> {
+    if (await confirmSkip()) onComplete();
   }
 
   if (!isActive) return null;
