@@ -5,7 +5,7 @@ import { clickDay } from '../support/calendar';
 import { clickButton } from '../support/clickButton';
 import { expect, test } from '../support/fixtures';
 
-test('signs up, creates a property and books nights', async ({ page, t, language }) => {
+test('signs up, creates a property and books nights', async ({ page, language }) => {
   const email = createUniqueEmail('sara');
   const fillField = (name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
 
@@ -34,8 +34,8 @@ test('signs up, creates a property and books nights', async ({ page, t, language
 
   await test.step('book nights', async () => {
     await clickButton(page, 'Next month');
-    await clickDay({ page, t, language }, getDateInMonth(1, 10));
-    await clickDay({ page, t, language }, getDateInMonth(1, 14));
+    await clickDay(page, language, getDateInMonth(1, 10));
+    await clickDay(page, language, getDateInMonth(1, 14));
     await clickButton(page, 'Book');
     await clickButton(page, 'Save');
   });

@@ -50,10 +50,10 @@ test('selection, booking and conflicts', async ({ page, signIn, capture, t, lang
   await clickButton(page, /Solbakken/);
   await clickButton(page, t('calendar.nextMonth'));
 
-  await clickDay({ page, t, language }, getDateInMonth(1, 11));
+  await clickDay(page, language, getDateInMonth(1, 11));
   await expect(page.getByText(t('calendar.markAvailable'))).toBeInViewport();
   await capture('calendar-first-tap');
-  await clickDay({ page, t, language }, getDateInMonth(1, 16));
+  await clickDay(page, language, getDateInMonth(1, 16));
   await capture('calendar-selection');
 
   await clickButton(page, t('calendar.book'));
@@ -85,7 +85,7 @@ test('empty calendar and booking window', async ({ page, signIn, capture, t, lan
   await advanceMonths(page, t('calendar.nextMonth'), 3);
   await capture('calendar-window-end');
   await clickButton(page, t('calendar.nextMonth'));
-  await clickDay({ page, t, language }, getDateInMonth(4, 12));
+  await clickDay(page, language, getDateInMonth(4, 12));
   await expect(page.getByText(t('calendar.markAvailable'))).toBeInViewport();
   await capture('calendar-beyond-window');
 });
@@ -119,7 +119,7 @@ test('crowded six-week month with long names', async ({ page, signIn, capture, t
   await advanceMonths(page, t('calendar.nextMonth'), monthOffset);
   await capture('calendar-crowded');
 
-  await clickDay({ page, t, language }, getDateInMonth(monthOffset + 1, 0));
+  await clickDay(page, language, getDateInMonth(monthOffset + 1, 0));
   await expect(page.getByText(t('calendar.markAvailable'))).toBeInViewport();
   await capture('calendar-six-weeks-sheet');
   await clickButton(page, t('common.close'));
@@ -135,9 +135,9 @@ test('selection and block across New Year', async ({ page, signIn, capture, t, l
   await clickButton(page, /Solbakken/);
   await advanceMonths(page, t('calendar.nextMonth'), 11 - new Date().getMonth());
 
-  await clickDay({ page, t, language }, `${year}-12-31`);
+  await clickDay(page, language, `${year}-12-31`);
   await clickButton(page, t('calendar.nextMonth'));
-  await clickDay({ page, t, language }, `${year + 1}-01-04`);
+  await clickDay(page, language, `${year + 1}-01-04`);
   await capture('calendar-new-year-selection');
 
   await clickButton(page, t('calendar.block'));
@@ -149,7 +149,7 @@ test('selection and block across New Year', async ({ page, signIn, capture, t, l
 test("viewer's day list", async ({ page, signIn, capture, t, language }) => {
   await signIn('viewer');
   await clickButton(page, /Solbakken/);
-  await clickDay({ page, t, language }, getDateFromToday(0));
+  await clickDay(page, language, getDateFromToday(0));
   await expect(page.getByText(t('calendar.night.booked'))).toBeInViewport();
   await capture('calendar-viewer-day');
 });

@@ -54,7 +54,7 @@ test('owner weeks', async ({ page, signIn, capture, t, language }) => {
   await clickButton(page, t('calendar.nextMonth'));
   await capture('rotation-start');
 
-  await clickDay({ page, t, language }, getDateInMonth(1, 6));
+  await clickDay(page, language, getDateInMonth(1, 6));
   await expect(page.getByText(t('rotation.totals'))).toBeVisible();
   await capture('rotation-form');
   await page.getByRole('group').last().scrollIntoViewIfNeeded();

@@ -3,7 +3,7 @@ import type { Locale } from '../api/generated';
 import { createFormatter } from './formatter';
 import { initializeI18n } from './i18n';
 
-const getFormatter = (locale: Locale) => createFormatter(getFixedT(locale), locale);
+const getFormatter = (locale: Locale) => createFormatter(locale);
 
 beforeAll(() => {
   jest.useFakeTimers({ now: new Date('2027-07-07T12:00') });

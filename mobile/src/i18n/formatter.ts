@@ -1,7 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { parseISO } from 'date-fns/parseISO';
-import type { TFunction } from 'i18next';
 import type { Locale } from '../api/generated';
 import { getDeviceDate, getMonth, getYear, type DateRange } from '../lib/dates';
 import { languages, type Translation } from './languages';
@@ -19,10 +18,11 @@ export interface Formatter {
   formatNumber: (value: number) => string;
 }
 
-export function createFormatter(t: TFunction, locale: Locale): Formatter {
-  const options = { locale: languages[locale].dateLocale };
+export function createFormatter(locale: Locale): Formatter {
+  const { dateLocale, translation } = languages[locale];
+  const options = { locale: dateLocale };
   const formatDate: Formatter['formatDate'] = (isoValue, formatName) =>
-    format(parseISO(isoValue), t(`formats.${formatName}`), options);
+    format(parseISO(isoValue), translation.formats[formatName], options);
 
   return {
     formatDate,

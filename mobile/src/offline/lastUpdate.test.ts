@@ -12,7 +12,7 @@ test.each([
   ['2027-03-28T08:15', 'last updated 28 Mar at 08:15'],
   ['2026-12-30T08:15', 'last updated 30 Dec 2026 at 08:15'],
 ])('formats %s as "%s"', (localTime, expected) => {
-  expect(formatLastUpdate(new Date(localTime), '2027-07-07', t, createFormatter(t, 'en'))).toBe(
+  expect(formatLastUpdate(new Date(localTime), '2027-07-07', t, createFormatter('en'))).toBe(
     expected,
   );
 });

@@ -54,6 +54,7 @@ export function MonthCalendar({
       bookingWindowEndDate,
       columnWidth: getColumnWidth(width),
       t,
+      dayLabels: t('calendar.day', { returnObjects: true }),
       formatter,
       onDayPress: (date) => {
         playSelectionHaptic();

@@ -4,13 +4,13 @@ import type { GridContext } from './gridContext';
 
 /** What a screen reader says for a day: "Friday 16 July, booked, Ingrid Berg". */
 export function getDayLabel(date: string, stay: Stay | undefined, grid: GridContext): string {
-  const { t, formatter } = grid;
+  const { t, dayLabels, formatter } = grid;
   return [
     formatter.formatDate(date, 'spokenDate'),
-    date === grid.today && t('calendar.day.today'),
-    stay && t(`calendar.day.${stay.kind}`),
+    date === grid.today && dayLabels.today,
+    stay && dayLabels[stay.kind],
     stay?.kind === 'booked' ? getGuestLabel(stay, t) : stay?.title,
-    date > grid.bookingWindowEndDate && t('calendar.day.beyondWindow'),
+    date > grid.bookingWindowEndDate && dayLabels.beyondWindow,
   ]
     .filter(Boolean)
     .join(', ');
