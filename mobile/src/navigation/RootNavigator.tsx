@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { ToastProvider } from '../components/ToastProvider';
-import { OfflineSync } from '../offline/OfflineSync';
+import { OfflineSync } from '../components/OfflineSync';
 import { PushListener } from '../screens/push/PushListener';
 import { InviteLinkProvider } from '../store/InviteLinkProvider';
 import { PaletteContext } from '../store/palette';

@@ -2,12 +2,12 @@ import { useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react
 import { useEffect } from 'react';
 import type { Photo, Property, PropertySummary } from '../api/generated';
 import { queries } from '../api/queries';
-import { useCapabilitiesQuery } from '../hooks/capabilities';
-import { useIsOnline } from '../hooks/useIsOnline';
-import { useToday } from '../hooks/useToday';
+import { useCapabilitiesQuery } from './capabilities';
+import { useIsOnline } from './useIsOnline';
+import { useToday } from './useToday';
 import { getYear } from '../lib/dates';
 import { useGateways } from '../store/gateways';
-import { prefetchPhotos, prunePhotos } from './photoSync';
+import { prefetchPhotos, prunePhotos } from '../offline/photoSync';
 
 interface PropertyDetails {
   isFetching: boolean;

@@ -1,6 +1,6 @@
 import { usePropertiesQuery } from '../hooks/properties';
-import { useLostPropertyCleanup, useLostPropertyExit } from './membershipLoss';
-import { usePrefetch } from './usePrefetch';
+import { useLostPropertyCleanup, useLostPropertyExit } from '../hooks/membershipLoss';
+import { usePrefetch } from '../hooks/usePrefetch';
 
 /**
  * Keeps the device's copy in step with the user's properties. It is a component so that its many

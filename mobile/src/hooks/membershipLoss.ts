@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PropertySummary } from '../api/generated';
 import { useCurrentUser } from '../store/session';
 import { useToast } from '../store/toast';
-import { retainPropertyEntries } from './accountStorage';
+import { retainPropertyEntries } from '../offline/accountStorage';
 
 function isListed(properties: PropertySummary[], propertyId: unknown): boolean {
   return properties.some(({ id }) => id === propertyId);
