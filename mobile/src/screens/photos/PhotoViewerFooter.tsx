@@ -35,7 +35,13 @@ export function PhotoViewerFooter({
           onPress={() => onSelect(photoIndex - 1)}
         />
       )}
-      <Text selectable align="center" style={styles.caption}>
+      <Text
+        selectable
+        variant="callout"
+        maxFontSizeMultiplier={1.5}
+        align="center"
+        style={styles.caption}
+      >
         {caption}
       </Text>
       {hasMultiplePhotos && (
@@ -57,10 +63,11 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     flexDirection: 'row',
-    alignItems: 'center',
+    // The buttons keep their position when the caption's line count changes.
+    alignItems: 'flex-end',
     gap: spacing.sm,
     padding: spacing.md,
     backgroundColor: fixedColors.scrim,
   },
-  caption: { flex: 1, color: fixedColors.white },
+  caption: { flex: 1, alignSelf: 'center', color: fixedColors.white },
 });
