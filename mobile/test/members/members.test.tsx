@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Role } from '../../src/api/generated';
 import { fetchUrl } from '../support/apiClient';
+import { setFontScale } from '../support/device';
 import { addMember, createOwnerWithProperty } from '../support/factories';
 import { pressButton } from '../support/interactions';
 import { findMembership, renderPropertyScreen, selectOption, setRole } from '../support/members';
@@ -32,6 +33,14 @@ describe('list', () => {
     expect(screen.getByText('2 members')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Ingrid Berg (you)' })).toHaveTextContent(/Owner/);
     expect(screen.getByRole('button', { name: /Ole Dahl/ })).toHaveTextContent(/Maintainer/);
+  });
+
+  test('shows the role below the name at a large font scale', async () => {
+    setFontScale(2);
+
+    const { member } = await renderAsOwner('maintainer');
+
+    expect(screen.getByText(`Maintainer ${member.email}`)).toBeOnTheScreen();
   });
 
   test('lists the current user first and the others by name', async () => {

@@ -35,6 +35,11 @@ export function setDeviceLanguage(languageTag: string) {
   jest.mocked(Localization.getLocales).mockReturnValue([locale]);
 }
 
+export function setFontScale(fontScale: number) {
+  const size = { ...WINDOW_SIZE, fontScale };
+  Dimensions.set({ window: size, screen: size });
+}
+
 /** Restores a fresh installation on an English phone. */
 export async function resetDevice() {
   await AsyncStorage.clear();

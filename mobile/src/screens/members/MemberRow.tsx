@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Member } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { RoleBadge } from '../../components/RoleBadge';
 import { Text } from '../../components/Text';
 import { useCurrentUser } from '../../store/session';
+
+/** Above this font scale, a badge leaves too little width for the name. */
+const MAX_BADGE_FONT_SCALE = 1.3;
 
 interface MemberRowProps {
   member: Member;
@@ -16,6 +20,8 @@ interface MemberRowProps {
 export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const isCurrentUser = useCurrentUser().id === member.userId;
+  const hasBadge = useWindowDimensions().fontScale <= MAX_BADGE_FONT_SCALE;
+  const roleName = t(`common.roles.${member.role}`);
   return (
     <ListRow
       accessible
@@ -25,10 +31,10 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
           {isCurrentUser && <Text color="textSecondary"> {t('members.you')}</Text>}
         </>
       }
-      subtitle={member.email}
-      subtitleLineCount={1}
+      subtitle={hasBadge ? member.email : `${roleName}\n${member.email}`}
+      subtitleLineCount={hasBadge ? 1 : 2}
       leading={<Avatar name={member.displayName} colorIndex={member.colorIndex} />}
-      trailing={<RoleBadge role={member.role} />}
+      trailing={hasBadge && <RoleBadge role={member.role} />}
       chevron={!!onPress}
       onPress={onPress}
     />
