@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { updatePhoto } from '../../src/api/generated';
 import { createTestUser, createUniqueEmail, SAMPLE_IMAGE_PATH } from '../../test/support/factories';
 import { createTestHouse } from '../../test/support/houseInfo';
 import { expect, test } from '../support/fixtures';
@@ -116,4 +117,18 @@ test('photos', async ({ page, signIn, capture, t }) => {
   await pickImages(page, t('photos.add'), 2);
   await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
   await capture('photos-uploads');
+});
+
+test('20 photos and a long caption', async ({ page, signIn, capture, t }) => {
+  const { owner, photoIds } = await createTestHouse({}, 20);
+  const caption =
+    'The fuse box is behind the coats in the hallway. The main switch is the red one at the top left, and the sauna has its own fuse, second from the right in the bottom row.';
+  await updatePhoto({ client: owner.client, path: { id: photoIds[19]! }, body: { caption } });
+  await signIn(owner);
+  await clickButton(page, /Solbakken/);
+  await clickButton(page, t('calendar.houseInfo'));
+  await clickButton(page, t('house.edit.photos'));
+  await capture('photos-limit');
+  await clickButton(page, t('photos.position', { position: 20, photoCount: 20 }));
+  await capture('photos-viewer-long-caption');
 });
