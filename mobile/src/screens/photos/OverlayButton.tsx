@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { fixedColors, radii, spacing } from '../../theme';
+import { fixedColors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 
 interface OverlayButtonProps {
   label: string;
@@ -13,7 +13,7 @@ interface OverlayButtonProps {
   disabled?: boolean;
 }
 
-/** A button that stays legible on any photo. */
+/** A button that stays legible on any photo: `disabled` dims its content, not its background. */
 export function OverlayButton({
   label,
   icon,
@@ -21,13 +21,13 @@ export function OverlayButton({
   disabled,
 }: OverlayButtonProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={styles.target}
-    >
-      <View style={styles.pill}>
+    <View style={styles.pill}>
+      <Touchable
+        aria-label={label}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={styles.target}
+      >
         {icon ? (
           <Icon name={icon} size={22} style={styles.icon} />
         ) : (
@@ -40,20 +40,18 @@ export function OverlayButton({
             {label}
           </Text>
         )}
-      </View>
-    </Touchable>
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { padding: 2 },
-  pill: {
-    minWidth: 40,
-    minHeight: 40,
+  pill: { borderRadius: radii.pill, backgroundColor: fixedColors.scrim },
+  target: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: fixedColors.scrim,
   },
   icon: { color: fixedColors.white },
   label: { paddingHorizontal: spacing.lg, color: fixedColors.white },
