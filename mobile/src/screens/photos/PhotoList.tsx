@@ -23,8 +23,12 @@ export function PhotoList({ propertyId, photos: storedPhotos }: PhotoListProps):
   // The requested order shows at once, and reverts if the request fails.
   const photos = reorderPhotos.isPending ? reorderPhotos.variables : storedPhotos;
 
-  function showError(error: Error): void {
-    toast.showError(getErrorMessage(error));
+  // The callbacks of `mutate` fire only for the latest call, and requests can overlap here.
+  function reportOutcome(request: Promise<unknown>, successMessage: string): void {
+    request.then(
+      () => toast.showSuccess(successMessage),
+      (error: unknown) => toast.showError(getErrorMessage(error)),
+    );
   }
 
   function movePhoto(photo: Photo, targetIndex: number): void {
@@ -34,10 +38,7 @@ export function PhotoList({ propertyId, photos: storedPhotos }: PhotoListProps):
       targetIndex === 0
         ? t('photos.coverChanged')
         : t('photos.moved', { position: targetIndex + 1 });
-    reorderPhotos.mutate(reorderedPhotos, {
-      onSuccess: () => toast.showSuccess(message),
-      onError: showError,
-    });
+    reportOutcome(reorderPhotos.mutateAsync(reorderedPhotos), message);
   }
 
   async function confirmDeletion(photo: Photo): Promise<void> {
@@ -48,10 +49,7 @@ export function PhotoList({ propertyId, photos: storedPhotos }: PhotoListProps):
       destructive: true,
     });
     if (!isConfirmed) return;
-    deletePhoto.mutate(photo.id, {
-      onSuccess: () => toast.showSuccess(t('photos.delete.done')),
-      onError: showError,
-    });
+    reportOutcome(deletePhoto.mutateAsync(photo.id), t('photos.delete.done'));
   }
 
   return (
