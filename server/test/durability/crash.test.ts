@@ -33,7 +33,7 @@ function installHangingTrigger(databasePath: string, startDate: string) {
   connection.close();
 }
 
-describe('SIGKILL', { timeout: 120_000 }, () => {
+describe('SIGKILL', () => {
   it('during concurrent writes loses no acknowledged write', async () => {
     const { server, blockNight, fetchStaysAfterRestart } = await setUpServerProcess();
     const acknowledgedStays: unknown[] = [];
@@ -92,6 +92,6 @@ describe('SIGKILL', { timeout: 120_000 }, () => {
 
     await startServerProcess(dataDirectory);
 
-    await expect.poll(() => listPhotoFiles({ dataDirectory }), { timeout: 45_000 }).toEqual([]);
+    await expect.poll(() => listPhotoFiles({ dataDirectory })).toEqual([]);
   });
 });
