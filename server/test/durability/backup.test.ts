@@ -31,18 +31,17 @@ async function setUpBackup() {
   };
 }
 
+function runBackupCommand(dataDirectory: string, outputDirectory: string) {
+  const args = ['--import', 'tsx', 'src/backup.ts', outputDirectory];
+  return promisify(execFile)(process.execPath, args, { env: { DATA_DIRECTORY: dataDirectory } });
+}
+
 describe('the backup command', () => {
   it("restores a running server's sessions, properties, stays and photo files", async () => {
     const { server, owner, property, photo, outputDirectory, restoreBackup } = await setUpBackup();
     const stay = createTestStay(server, property);
 
-    await promisify(execFile)(
-      process.execPath,
-      ['--import', 'tsx', 'src/backup.ts', outputDirectory],
-      {
-        env: { DATA_DIRECTORY: server.dataDirectory },
-      },
-    );
+    await runBackupCommand(server.dataDirectory, outputDirectory);
 
     const restoredApi = await restoreBackup();
     for (const url of [
@@ -54,6 +53,16 @@ describe('the backup command', () => {
       const { body: expectedBody } = await owner.api.get(url).expect(200);
       expect((await restoredApi.get(url)).body).toEqual(expectedBody);
     }
+  });
+
+  it('exits with 1 and names a photo whose files are missing', async () => {
+    const { server, photo, photoDirectory, outputDirectory } = await setUpBackup();
+    rmSync(photoDirectory, { recursive: true });
+
+    await expect(runBackupCommand(server.dataDirectory, outputDirectory)).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining(photo.id),
+    });
   });
 });
 

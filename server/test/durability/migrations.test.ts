@@ -1,4 +1,4 @@
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, it, onTestFinished } from 'vitest';
@@ -9,14 +9,15 @@ import { createApiClient } from '../support/factories.js';
 import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
 import { startTestServer } from '../support/testServer.js';
 
-const RELEASE_FIXTURE = readFileSync(
-  new URL('../fixtures/release-1.0.0.sql', import.meta.url),
-  'utf8',
+const FIXTURE_DIRECTORY = new URL('../fixtures/', import.meta.url);
+const RELEASE_FIXTURE_NAMES = readdirSync(FIXTURE_DIRECTORY).filter((name) =>
+  name.endsWith('.sql'),
 );
 
-function loadReleaseDatabase() {
+function loadReleaseDatabase(fixtureName: string) {
+  const fixtureSql = readFileSync(new URL(fixtureName, FIXTURE_DIRECTORY), 'utf8');
   const dataDirectory = createTemporaryDirectory();
-  const connection = new Sqlite(getDatabasePath(dataDirectory)).exec(RELEASE_FIXTURE);
+  const connection = new Sqlite(getDatabasePath(dataDirectory)).exec(fixtureSql);
   onTestFinished(() => void connection.close());
   return { dataDirectory, connection, releaseRows: readAllRows(connection) };
 }
@@ -49,15 +50,15 @@ function buildRebuildStatements(connection: Sqlite.Database, tableName: string) 
   ];
 }
 
-describe('a database of release 1.0.0', () => {
+describe.each(RELEASE_FIXTURE_NAMES)('the database in %s', (fixtureName) => {
   it('has rows in every table of the fixture', () => {
-    const { releaseRows } = loadReleaseDatabase();
+    const { releaseRows } = loadReleaseDatabase(fixtureName);
 
     expect(Object.keys(releaseRows).filter((name) => releaseRows[name].length === 0)).toEqual([]);
   });
 
   it('keeps every row through the current migrations', () => {
-    const { connection, releaseRows } = loadReleaseDatabase();
+    const { connection, releaseRows } = loadReleaseDatabase(fixtureName);
 
     runMigrations(connection);
 
@@ -65,7 +66,7 @@ describe('a database of release 1.0.0', () => {
   });
 
   it.each(['users', 'properties'])('keeps every row when a migration rebuilds %s', (tableName) => {
-    const { connection, releaseRows } = loadReleaseDatabase();
+    const { connection, releaseRows } = loadReleaseDatabase(fixtureName);
     runMigrations(connection);
 
     runMigrations(connection, appendMigration(buildRebuildStatements(connection, tableName)));
@@ -74,7 +75,7 @@ describe('a database of release 1.0.0', () => {
   });
 
   it('keeps every row when a migration fails', () => {
-    const { connection, releaseRows } = loadReleaseDatabase();
+    const { connection, releaseRows } = loadReleaseDatabase(fixtureName);
     const migrationsDirectory = appendMigration(['DELETE FROM stays', 'DROP TABLE unknown']);
 
     expect(() => runMigrations(connection, migrationsDirectory)).toThrow('DROP TABLE unknown');
@@ -82,7 +83,7 @@ describe('a database of release 1.0.0', () => {
   });
 
   it('is rejected when a migration orphans rows', () => {
-    const { connection } = loadReleaseDatabase();
+    const { connection } = loadReleaseDatabase(fixtureName);
 
     expect(() => runMigrations(connection, appendMigration(['DELETE FROM properties']))).toThrow(
       'Foreign key violation',
@@ -91,7 +92,7 @@ describe('a database of release 1.0.0', () => {
 
   it('is served by the current code', async () => {
     const server = await startTestServer({
-      config: { dataDirectory: loadReleaseDatabase().dataDirectory },
+      config: { dataDirectory: loadReleaseDatabase(fixtureName).dataDirectory },
     });
 
     const { body } = await server.anonymous
