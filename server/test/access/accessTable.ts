@@ -134,14 +134,12 @@ const publicOperations = [
   }),
   createPublicGroup('oauth_provider_unavailable', {
     startOAuth: ({ api }) =>
-      api
-        .get('/auth/oauth/apple/start')
-        .query({
-          redirect_uri: 'app.kabino://oauth',
-          state: 'state',
-          code_challenge: PKCE_VALUE,
-          code_challenge_method: 'S256',
-        }),
+      api.get('/auth/oauth/apple/start').query({
+        redirect_uri: 'app.kabino://oauth',
+        state: 'state',
+        code_challenge: PKCE_VALUE,
+        code_challenge_method: 'S256',
+      }),
   }),
   createPublicGroup('invalid_oauth_state', {
     handleOAuthCallback: ({ api }) => api.get('/auth/oauth/google/callback?state=unknown'),

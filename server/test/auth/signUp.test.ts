@@ -27,14 +27,14 @@ describe('POST /auth/sign-up', () => {
     expect(countRows(server.db, users)).toBe(0);
   });
 
-  it('responds alike whether or not the address has an account', async () => {
+  it.each([
+    ['with an account', EMAIL],
+    ['without an account', 'other@example.com'],
+  ])('returns an empty 202 for an address %s', async (_description, email) => {
     const server = await startTestServer();
     await signUp(server);
 
-    const registered = await requestSignUpCode(server);
-    const unregistered = await requestSignUpCode(server, { email: 'other@example.com' });
-
-    expect([registered.status, registered.text]).toEqual([unregistered.status, unregistered.text]);
+    expect(await requestSignUpCode(server, { email })).toMatchObject({ status: 202, text: '' });
   });
 
   it.each([
@@ -89,18 +89,27 @@ describe('POST /auth/sign-up/confirm', () => {
     expect(findUserByEmail(server.db, EMAIL)?.passwordHash).toMatch(/^\$argon2id\$/);
   });
 
-  it.each([
-    [7, 400],
-    [8, 200],
-    [128, 200],
-    [129, 400],
-  ])('answers a password of %i characters with %i', async (length, expectedStatus) => {
+  it.each([8, 128])('accepts a password of %i characters', async (length) => {
     const server = await startTestServer();
     const code = await receiveSignUpCode(server);
 
     const response = await confirmSignUp(server, { code, password: 'x'.repeat(length) });
 
-    expect(response.status).toBe(expectedStatus);
+    expect(response.status).toBe(200);
+  });
+
+  it.each([
+    [7, 8],
+    [129, 128],
+  ])('rejects a password of %i characters and names the limit of %i', async (length, limit) => {
+    const server = await startTestServer();
+    const code = await receiveSignUpCode(server);
+
+    const response = await confirmSignUp(server, { code, password: 'x'.repeat(length) });
+
+    expect(response.body.details.issues).toEqual([
+      { path: 'password', message: expect.stringContaining(`${limit} characters`) },
+    ]);
   });
 
   it('keeps the code valid when the password is rejected', async () => {

@@ -16,6 +16,15 @@ import {
 
 const INVALID_CODE = { status: 400, body: { code: 'invalid_code' } };
 
+async function confirmAfterIncorrectAttempts(attemptCount: number) {
+  const server = await startTestServer();
+  const code = await receiveSignUpCode(server);
+  await repeatAction(attemptCount, () =>
+    confirmSignUp(server, { code: getIncorrectCode(code) }).expect(400),
+  );
+  return confirmSignUp(server, { code });
+}
+
 describe('a verification code', () => {
   it.each([
     [14, 200],
@@ -29,18 +38,15 @@ describe('a verification code', () => {
     expect((await confirmSignUp(server, { code })).status).toBe(expectedStatus);
   });
 
-  it.each([
-    [4, 200],
-    [5, 400],
-  ])('after %i incorrect attempts gives status %i', async (attemptCount, expectedStatus) => {
-    const server = await startTestServer();
-    const code = await receiveSignUpCode(server);
+  it('is accepted after 4 incorrect attempts', async () => {
+    expect((await confirmAfterIncorrectAttempts(4)).status).toBe(200);
+  });
 
-    await repeatAction(attemptCount, () =>
-      confirmSignUp(server, { code: getIncorrectCode(code) }).expect(400),
-    );
-
-    expect((await confirmSignUp(server, { code })).status).toBe(expectedStatus);
+  it('is rejected after 5 incorrect attempts, with the limit in the message', async () => {
+    expect((await confirmAfterIncorrectAttempts(5)).body).toEqual({
+      code: 'invalid_code',
+      message: expect.stringContaining('5 attempts'),
+    });
   });
 
   it('is accepted once, even from concurrent requests', async () => {

@@ -104,10 +104,11 @@ describe('RelayPushGateway', () => {
     await expect(gateway.send([MESSAGE])).rejects.toThrow('status 503');
   });
 
-  it('submits the other batches when one fails', async () => {
-    const { gateway, batches } = await createGateway((_request, response) =>
-      response.sendStatus(503),
-    );
+  it('submits the second batch when the first fails', async () => {
+    const { gateway, batches } = await createGateway((request, response) => {
+      const isFirstBatch = request.body.notifications.length === 100;
+      response.status(isFirstBatch ? 503 : 200).json({ logs: [] });
+    });
 
     await expect(gateway.send(createMessages(101))).rejects.toThrow('status 503');
 

@@ -1,5 +1,6 @@
+import { writeFileSync } from 'node:fs';
 import { open, writeFile } from 'node:fs/promises';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createDiskPhotoStorage } from '../../src/gateways/photoStorage.js';
 import { listPhotoFiles } from '../support/photos.js';
 import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
@@ -23,14 +24,24 @@ describe('disk photo storage', () => {
     expect(content).toEqual(files[variant]);
   });
 
-  it.each([
-    ['writeFile', writeFile],
-    ['open', open],
-  ])('leaves no file when %s fails', async (_name, operation) => {
+  it('leaves no file when the thumbnail cannot be written', async () => {
     const { dataDirectory, storage } = setUpStorage();
-    vi.mocked(operation).mockRejectedValueOnce(new Error('ENOSPC'));
+    vi.mocked(writeFile).mockImplementation(async (filePath, content) => {
+      if (content === files.thumbnail) throw new Error('ENOSPC');
+      writeFileSync(filePath, content);
+    });
+    onTestFinished(() => vi.mocked(writeFile).mockReset());
 
     await expect(storage.savePhoto('photo', files)).rejects.toThrow('ENOSPC');
+
+    expect(listPhotoFiles({ dataDirectory })).toEqual([]);
+  });
+
+  it('leaves no file when the directory cannot be flushed', async () => {
+    const { dataDirectory, storage } = setUpStorage();
+    vi.mocked(open).mockRejectedValueOnce(new Error('EIO'));
+
+    await expect(storage.savePhoto('photo', files)).rejects.toThrow('EIO');
 
     expect(listPhotoFiles({ dataDirectory })).toEqual([]);
   });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { setUpProperty } from '../support/factories.js';
+import { startMockProviders } from '../support/mockProviders.js';
 import { startTestServer } from '../support/testServer.js';
 
 describe('GET /health', () => {
@@ -22,6 +23,16 @@ describe('GET /health', () => {
 });
 
 describe('GET /capabilities', () => {
+  it('reports the configured providers and push', async () => {
+    const { providers } = await startMockProviders();
+    const server = await startTestServer({ oauthProviders: { google: providers.google } });
+
+    expect((await server.anonymous.get('/capabilities')).body).toEqual({
+      oauthProviders: ['google'],
+      pushAvailable: true,
+    });
+  });
+
   it('reports no feature that is not configured', async () => {
     const server = await startTestServer({ push: null, oauthProviders: {} });
 

@@ -112,8 +112,9 @@ describe('stay notifications', () => {
       note: 'Door code',
     });
 
-    const [message] = await getSentMessages(server);
-    expect(JSON.stringify(message)).not.toMatch(/guest@|Door code/);
+    const messages = await getSentMessages(server);
+    expect(messages).toHaveLength(1);
+    expect(JSON.stringify(messages)).not.toMatch(/guest@|Door code/);
   });
 
   it('sends nothing for a rejected save', async () => {

@@ -43,15 +43,13 @@ export async function setUpCalendar(role: Role = 'owner') {
     seedStay,
     seedPastStays,
     postStay: (fields = {}) =>
-      api
-        .post('/stays')
-        .send({
-          id: randomUUID(),
-          propertyId,
-          kind: 'blocked',
-          ...getJulyRange(10, 14),
-          ...fields,
-        }),
+      api.post('/stays').send({
+        id: randomUUID(),
+        propertyId,
+        kind: 'blocked',
+        ...getJulyRange(10, 14),
+        ...fields,
+      }),
     putStay: (stay: Stay, changes = {}) =>
       api.put(`/stays/${stay.id}`).send({ ...stay, ...changes }),
     deleteStay: ({ id, version }: Stay) => api.delete(`/stays/${id}`).query({ version }),
