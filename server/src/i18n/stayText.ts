@@ -1,17 +1,16 @@
+import type { StayChangeAction } from '../gateways/push/PushGateway.js';
+import type { DateRange } from '../lib/dateRange.js';
+import type { Stay } from '../schemas/stays.js';
 import { messagesByLocale, type Locale } from './locales.js';
 import { getTranslator } from './translator.js';
 
-interface LabelledStay {
-  kind: 'booked' | 'blocked';
-  title: string | null;
-  guestName: string | null;
-}
+type LabelledStay = Pick<Stay, 'kind' | 'title' | 'guestName'>;
 
 interface StayNotificationInput {
   propertyName: string;
-  action: 'created' | 'changed' | 'removed';
+  action: StayChangeAction;
   /** The first of the `stayCount` stays that the operation affected. */
-  stay: LabelledStay & { startDate: string; endDate: string };
+  stay: LabelledStay & DateRange;
   stayCount: number;
 }
 

@@ -1,10 +1,11 @@
+import type { VerificationPurpose } from '../db/schema/accounts.js';
 import type { MailContent } from '../gateways/mailGateway.js';
 import type { Locale } from '../i18n/locales.js';
 import { getTranslator } from '../i18n/translator.js';
 import { compileEmailTemplate } from './emailLayout.js';
 
 interface CodeEmailInput {
-  purpose: 'signUp' | 'passwordReset' | 'emailVerification';
+  purpose: VerificationPurpose;
   code: string;
   lifetimeMinutes: number;
 }

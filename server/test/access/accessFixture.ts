@@ -8,6 +8,7 @@ import {
   createTestUser,
   setUpProperty,
 } from '../support/factories.js';
+import { extractInviteToken } from '../support/mailText.js';
 import { sampleJpeg } from '../support/photos.js';
 import type { TestServer } from '../support/testServer.js';
 
@@ -42,7 +43,7 @@ export async function setUpAccessFixture(caller: Caller) {
     membershipId: createTestMember(server, property, 'viewer').membershipId,
     photoId: photo.id,
     inviteId: invite.id,
-    inviteToken: /\/invite\/(\w+)/.exec(server.mail.getLatestMessage(invite.email).text)?.[1],
+    inviteToken: extractInviteToken(server.mail.getLatestMessage(invite.email)),
   };
 }
 

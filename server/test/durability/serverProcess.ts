@@ -8,6 +8,7 @@ import { startSmtpInbox } from '../../dev/smtpInbox.js';
 import { addDaysToDate } from '../../src/lib/dateRange.js';
 import type { Stay } from '../../src/schemas/stays.js';
 import { createApiClient } from '../support/factories.js';
+import { extractVerificationCode } from '../support/mailText.js';
 import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
 import { createTestEnvironment } from '../support/testServer.js';
 
@@ -15,7 +16,7 @@ export function waitUntil<T>(getValue: () => T) {
   return vi.waitUntil(getValue, { timeout: 60_000, interval: 10 });
 }
 
-/** A distinct night per index that an owner can block, whatever the system clock says. */
+/** A distinct night per index that an owner can block, independent of the system clock. */
 export function getFutureNight(index: number) {
   return {
     startDate: addDaysToDate('2200-01-01', index),
@@ -60,7 +61,7 @@ export async function setUpServerProcess() {
     displayName: 'Ingrid Berg',
   };
   await supertest(server.url).post('/auth/sign-up').send(account).expect(202);
-  const code = /^\d{6}$/m.exec(server.inbox.getLatestMessage(account.email).text)?.[0];
+  const code = extractVerificationCode(server.inbox.getLatestMessage(account.email));
   const { token } = (
     await supertest(server.url)
       .post('/auth/sign-up/confirm')

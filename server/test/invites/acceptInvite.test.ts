@@ -7,13 +7,14 @@ import {
   createTestUser,
 } from '../support/factories.js';
 import { INVITEE_EMAIL, listOwnProperties, setUpInvites } from '../support/invites.js';
+import { extractVerificationCode } from '../support/mailText.js';
 
 const credentials = { email: INVITEE_EMAIL, password: 'correct horse' };
 const inviteeBooking = { kind: 'booked', guestEmail: INVITEE_EMAIL };
 
 async function signUpInvitee(server, inbox) {
   await server.anonymous.post('/auth/sign-up').send({ email: INVITEE_EMAIL, locale: 'en' });
-  const [code] = /^\d{6}$/m.exec(inbox.getLatestMessage(INVITEE_EMAIL).text);
+  const code = extractVerificationCode(inbox.getLatestMessage(INVITEE_EMAIL));
   const { body } = await server.anonymous
     .post('/auth/sign-up/confirm')
     .send({ ...credentials, code, displayName: 'Ole Dahl', locale: 'en' });

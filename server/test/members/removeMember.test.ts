@@ -5,16 +5,13 @@ import {
   createTestStay,
   createTestUser,
 } from '../support/factories.js';
+import { requestFeed } from '../support/feed.js';
 import { listOwnProperties, redeemToken, setUpInvites } from '../support/invites.js';
 
 async function setUpMember(role = 'viewer') {
   const fixture = await setUpInvites();
   const member = createTestMember(fixture.server, fixture.property, role, { displayName: 'Kari' });
   return { ...fixture, member, memberPath: `/members/${member.membershipId}` };
-}
-
-async function getFeedStatus(server, { feedUrl }) {
-  return (await server.anonymous.get(new URL(feedUrl).pathname)).status;
 }
 
 describe('DELETE /members/:id for another member', () => {
@@ -31,7 +28,7 @@ describe('DELETE /members/:id for another member', () => {
 
     await owner.api.delete(memberPath);
 
-    expect(await getFeedStatus(server, property)).toBe(404);
+    expect((await requestFeed(server, property)).status).toBe(404);
   });
 
   it('gives the remaining members the feedReset notice', async () => {
@@ -48,7 +45,7 @@ describe('DELETE /members/:id for another member', () => {
 
     await owner.api.delete(memberPath).query({ resetFeed: false }).expect(204);
 
-    expect(await getFeedStatus(server, property)).toBe(200);
+    expect((await requestFeed(server, property)).status).toBe(200);
   });
 
   it('keeps their stays with their name', async () => {
@@ -104,7 +101,7 @@ describe("DELETE /members/:id for the caller's own membership", () => {
 
     await member.api.delete(memberPath).query({ resetFeed: true }).expect(204);
 
-    expect(await getFeedStatus(server, property)).toBe(200);
+    expect((await requestFeed(server, property)).status).toBe(200);
   });
 
   it('refuses the last owner', async () => {

@@ -1,4 +1,5 @@
 import type { MailContent, MailGateway } from '../../src/gateways/mailGateway.js';
+import { extractVerificationCode } from './mailText.js';
 
 export class FakeMailGateway implements MailGateway {
   readonly sentMessages: (MailContent & { recipientEmail: string })[] = [];
@@ -17,6 +18,6 @@ export class FakeMailGateway implements MailGateway {
   }
 
   getLatestCode(email: string) {
-    return /^\d{6}$/m.exec(this.getLatestMessage(email).text)?.[0];
+    return extractVerificationCode(this.getLatestMessage(email));
   }
 }

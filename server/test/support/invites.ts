@@ -2,6 +2,7 @@ import { onTestFinished } from 'vitest';
 import { startSmtpInbox } from '../../dev/smtpInbox.js';
 import { createSmtpMailGateway } from '../../src/gateways/mailGateway.js';
 import { createTestProperty, setUpProperty } from './factories.js';
+import { extractInviteToken } from './mailText.js';
 
 export const INVITEE_EMAIL = 'ole@example.com';
 
@@ -18,7 +19,7 @@ export async function setUpInvites() {
   }
 
   function readToken(email = INVITEE_EMAIL) {
-    return /^[\da-f]{40}$/m.exec(inbox.getLatestMessage(email).text)?.[0];
+    return extractInviteToken(inbox.getLatestMessage(email));
   }
 
   /** Returns the invite and the token from its email. */

@@ -1,7 +1,7 @@
-import { pino } from 'pino';
+import { createLogger } from '../../src/logger.js';
 
 export function createRecordingLogger() {
-  const logEntries: unknown[] = [];
-  const logger = pino({ level: 'warn' }, { write: (line) => logEntries.push(JSON.parse(line)) });
+  const logEntries: Record<string, unknown>[] = [];
+  const logger = createLogger('info', { write: (line) => logEntries.push(JSON.parse(line)) });
   return { logger, logEntries };
 }

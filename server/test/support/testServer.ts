@@ -9,12 +9,14 @@ import { openDatabase } from '../../src/db/database.js';
 import { createDiskPhotoStorage } from '../../src/gateways/photoStorage.js';
 import { BackgroundTasks } from '../../src/lib/BackgroundTasks.js';
 import { startListening } from '../../src/lifecycle.js';
-import { createLogger } from '../../src/logger.js';
 import { FakeClock } from './FakeClock.js';
 import { FakeMailGateway } from './FakeMailGateway.js';
+import { createRecordingLogger } from './recordingLogger.js';
 import { createTemporaryDirectory } from './temporaryDirectory.js';
 
-export type TestServerOverrides = Partial<Omit<AppContext, 'config' | 'clock' | 'db'>> & {
+export type TestServerOverrides = Partial<
+  Omit<AppContext, 'config' | 'clock' | 'db' | 'logger'>
+> & {
   config?: Partial<Config>;
 };
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -31,10 +33,7 @@ export function createTestEnvironment(dataDirectory: string) {
 /** Serves the real app on loopback with its own SQLite file, until the current test finishes. */
 export async function startTestServer(overrides: TestServerOverrides = {}) {
   const dataDirectory = overrides.config?.dataDirectory ?? createTemporaryDirectory();
-  const logEntries: Record<string, unknown>[] = [];
-  const logger =
-    overrides.logger ??
-    createLogger('info', { write: (line) => logEntries.push(JSON.parse(line)) });
+  const { logger, logEntries } = createRecordingLogger();
   const fakes = {
     clock: new FakeClock(),
     mail: new FakeMailGateway(),
