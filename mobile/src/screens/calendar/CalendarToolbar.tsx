@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Property } from '../../api/generated';
+import { FeedResetBanner } from '../../components/FeedResetBanner';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme';
-import { FeedResetBanner } from '../sharing/FeedResetBanner';
 import { PillButton, PillGroup } from './Pill';
 
 /** Without a property it only leads back. */

@@ -4,10 +4,10 @@ import type { Stay } from '../../api/generated';
 import { Hint } from '../../components/Hint';
 import { RowGroup } from '../../components/RowGroup';
 import { SheetHeader } from '../../components/SheetHeader';
+import { StayRow } from '../../components/StayRow';
 import { useFormatter } from '../../hooks/useFormatter';
 import { capitalizeText } from '../../i18n/formatter';
 import { containsNight } from '../../lib/dates';
-import { StayRow } from '../stays/StayRow';
 
 interface DaySummaryProps {
   date: string;

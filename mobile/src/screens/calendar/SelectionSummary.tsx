@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { Stay } from '../../api/generated';
 import { RowGroup } from '../../components/RowGroup';
 import { SheetHeader } from '../../components/SheetHeader';
+import { StayRow } from '../../components/StayRow';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { capitalizeText, type Formatter } from '../../i18n/formatter';
 import { areOverlapping, containsNight, countNights, getMonth } from '../../lib/dates';
 import { getLastTappedDate, getSelectedRange, type Selection } from '../../lib/selection';
-import { StayRow } from '../stays/StayRow';
 
 interface SelectionSummaryProps {
   selection: Selection;

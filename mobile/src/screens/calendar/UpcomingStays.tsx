@@ -5,9 +5,9 @@ import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { StayRow } from '../../components/StayRow';
 import { useUpcomingStays } from '../../hooks/stays';
 import { useToday } from '../../hooks/useToday';
-import { StayRow } from '../stays/StayRow';
 
 const MAX_ROW_COUNT = 3;
 

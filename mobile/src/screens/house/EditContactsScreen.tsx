@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Property } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
+import { PropertyLoader } from '../../components/PropertyLoader';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
@@ -11,7 +12,6 @@ import { useHouseSectionEditor } from '../../hooks/useHouseSectionEditor';
 import { MAX_CONTACT_COUNT } from '../../lib/houseLimits';
 import type { AppScreenProps } from '../../navigation/routes';
 import { BLANK_CONTACT, selectContacts, useContactsForm, type ContactsForm } from './contactsForm';
-import { PropertyLoader } from './PropertyLoader';
 import { SectionForm } from './SectionForm';
 
 export function EditContactsScreen({ route }: AppScreenProps<'EditContacts'>): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Property } from '../../api/generated';
+import { PropertyLoader } from '../../components/PropertyLoader';
 import { useHouseSectionEditor } from '../../hooks/useHouseSectionEditor';
 import type { AppScreenProps } from '../../navigation/routes';
 import { FactsFields } from './FactsFields';
 import { selectFacts, useFactsForm } from './factsForm';
-import { PropertyLoader } from './PropertyLoader';
 import { SectionForm } from './SectionForm';
 
 export function EditFactsScreen({ route }: AppScreenProps<'EditFacts'>): ReactElement {

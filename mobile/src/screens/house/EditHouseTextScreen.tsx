@@ -6,13 +6,13 @@ import type { Property } from '../../api/generated';
 import { zUpdateHouseInfoRequest } from '../../api/generated/zod.gen';
 import { FormTextField } from '../../components/FormTextField';
 import { Hint } from '../../components/Hint';
+import { PropertyLoader } from '../../components/PropertyLoader';
 import { RowGroup } from '../../components/RowGroup';
 import { useHouseSectionEditor, type HouseSectionFields } from '../../hooks/useHouseSectionEditor';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { trimBefore } from '../../lib/validation';
 import type { AppScreenProps, HouseTextField } from '../../navigation/routes';
 import { isChecklistSection } from './houseSections';
-import { PropertyLoader } from './PropertyLoader';
 import { SectionForm } from './SectionForm';
 
 export function EditHouseTextScreen({

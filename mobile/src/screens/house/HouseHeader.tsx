@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Property } from '../../api/generated';
 import { IconButton } from '../../components/IconButton';
+import { OverlayButton } from '../../components/OverlayButton';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles } from '../../store/palette';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { OverlayButton } from '../photos/OverlayButton';
 
 const BAR_HEIGHT = 56;
 

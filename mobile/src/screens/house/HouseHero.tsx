@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { Property } from '../../api/generated';
 import { CabinIllustration } from '../../components/CabinIllustration';
+import { OverlayLabel } from '../../components/OverlayLabel';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getCoverScene } from '../../lib/scenes';
 import { useColors } from '../../store/palette';
 import { fixedColors, spacing } from '../../theme';
-import { OverlayLabel } from '../photos/OverlayLabel';
-import { PhotoPager } from '../photos/PhotoPager';
+import { PhotoPager } from './PhotoPager';
 
 interface HouseHeroProps {
   property: Property;

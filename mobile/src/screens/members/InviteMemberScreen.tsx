@@ -5,13 +5,13 @@ import { emailInputProps } from '../../components/emailInputProps';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { RequestError } from '../../components/RequestError';
+import { RolePicker } from '../../components/RolePicker';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useCreateInvite } from '../../hooks/invites';
 import { useInviteForm } from '../../hooks/useInviteForm';
+import { useInviteToast } from '../../hooks/useInviteToast';
 import type { AppScreenProps } from '../../navigation/routes';
-import { RolePicker } from './RolePicker';
-import { useInviteToast } from './useInviteToast';
 
 export function InviteMemberScreen({ route }: AppScreenProps<'InviteMember'>): ReactElement {
   const { propertyId } = route.params;

@@ -6,12 +6,12 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RequestError } from '../../components/RequestError';
+import { RolePicker } from '../../components/RolePicker';
 import { SheetHeader } from '../../components/SheetHeader';
 import { useChangeRole } from '../../hooks/members';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useCurrentUser } from '../../store/session';
 import { useToast } from '../../store/toast';
-import { RolePicker } from './RolePicker';
 
 interface MemberActionsProps {
   propertyId: string;

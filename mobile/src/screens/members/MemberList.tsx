@@ -4,11 +4,10 @@ import type { Member, Property } from '../../api/generated';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { getCurrentLocale } from '../../i18n/i18n';
+import { isOnlyOwner, sortMembers } from '../../lib/members';
 import { useCurrentUser } from '../../store/session';
-import { isOnlyOwner } from './isOnlyOwner';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
-import { sortMembers } from './sortMembers';
 
 interface MemberListProps {
   property: Property;

@@ -2,6 +2,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderButton } from '../../components/HeaderButton';
 import { Hint } from '../../components/Hint';
+import { LeavePropertySection } from '../../components/LeavePropertySection';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { useMembersQuery } from '../../hooks/members';
@@ -11,7 +12,6 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { AppScreenProps } from '../../navigation/routes';
 import { FirstInvitePrompt } from './FirstInvitePrompt';
 import { InviteSections } from './InviteSections';
-import { LeavePropertySection } from './LeavePropertySection';
 import { MemberList } from './MemberList';
 
 export function MembersScreen({ navigation, route }: AppScreenProps<'Members'>): ReactElement {

@@ -11,9 +11,9 @@ import { useCancelInvite, useResendInvite } from '../../hooks/invites';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useInviteToast } from '../../hooks/useInviteToast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToast } from '../../store/toast';
-import { useInviteToast } from './useInviteToast';
 
 export function PendingInviteCard({ invite }: { invite: Invite }): ReactElement {
   const { t } = useTranslation();

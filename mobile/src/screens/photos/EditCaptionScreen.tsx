@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { PhotoImage } from '../../components/PhotoImage';
+import { PropertyLoader } from '../../components/PropertyLoader';
 import { RequestError } from '../../components/RequestError';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -17,7 +18,6 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { trimBefore } from '../../lib/validation';
 import type { AppScreenProps } from '../../navigation/routes';
 import { useToast } from '../../store/toast';
-import { PropertyLoader } from '../house/PropertyLoader';
 
 const captionSchema = z.object({ caption: trimBefore(zUpdatePhotoRequest.shape.caption) });
 

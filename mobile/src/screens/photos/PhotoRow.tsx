@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../api/generated';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { OverlayLabel } from '../../components/OverlayLabel';
 import { PhotoImage } from '../../components/PhotoImage';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
-import { OverlayLabel } from './OverlayLabel';
 import { usePhotoRowStyles } from './photoRowStyles';
 
 interface PhotoRowProps {

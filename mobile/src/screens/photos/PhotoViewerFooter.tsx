@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Photo } from '../../api/generated';
+import { OverlayButton } from '../../components/OverlayButton';
 import { Text } from '../../components/Text';
 import { fixedColors, spacing } from '../../theme';
-import { OverlayButton } from './OverlayButton';
 
 interface PhotoViewerFooterProps {
   photos: Photo[];

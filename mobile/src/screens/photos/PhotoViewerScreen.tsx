@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
+import { OverlayButton } from '../../components/OverlayButton';
+import { OverlayLabel } from '../../components/OverlayLabel';
 import { usePropertyQuery } from '../../hooks/properties';
 import type { AppScreenProps } from '../../navigation/routes';
 import { fixedColors, spacing } from '../../theme';
-import { OverlayButton } from './OverlayButton';
-import { OverlayLabel } from './OverlayLabel';
 import { PhotoGallery } from './PhotoGallery';
 import { PhotoViewerFooter } from './PhotoViewerFooter';
 

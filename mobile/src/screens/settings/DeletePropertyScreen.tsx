@@ -4,29 +4,28 @@ import type { Property } from '../../api/generated';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { QueryFallback } from '../../components/QueryFallback';
+import { PropertyLoader } from '../../components/PropertyLoader';
 import { RequestError } from '../../components/RequestError';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { useDeleteProperty, usePropertyQuery } from '../../hooks/properties';
+import { useDeleteProperty } from '../../hooks/properties';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { AppScreenProps } from '../../navigation/routes';
 import { ElevationContext } from '../../store/palette';
 
 export function DeletePropertyScreen({ route }: AppScreenProps<'DeleteProperty'>): ReactElement {
-  const propertyQuery = usePropertyQuery(route.params.propertyId);
   return (
-    <ElevationContext value>
-      <Screen>
-        {propertyQuery.data ? (
-          <DeletePropertyForm property={propertyQuery.data} />
-        ) : (
-          <QueryFallback query={propertyQuery} />
-        )}
-      </Screen>
-    </ElevationContext>
+    <PropertyLoader propertyId={route.params.propertyId}>
+      {(property) => (
+        <ElevationContext value>
+          <Screen>
+            <DeletePropertyForm property={property} />
+          </Screen>
+        </ElevationContext>
+      )}
+    </PropertyLoader>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LeavePropertySection } from '../../components/LeavePropertySection';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { RowGroup } from '../../components/RowGroup';
@@ -8,7 +9,6 @@ import { usePropertyQuery } from '../../hooks/properties';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { LeavePropertySection } from '../members/LeavePropertySection';
 import { BookingWindowSection } from './BookingWindowSection';
 
 export function PropertySection({ propertyId }: { propertyId: string }): ReactElement {

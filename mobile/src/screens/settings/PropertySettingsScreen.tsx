@@ -6,6 +6,7 @@ import type { Property } from '../../api/generated';
 import { zCreatePropertyRequest } from '../../api/generated/zod.gen';
 import { FormScreen } from '../../components/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
+import { PropertyLoader } from '../../components/PropertyLoader';
 import { RequestError } from '../../components/RequestError';
 import { RowGroup } from '../../components/RowGroup';
 import { useUpdatePropertySettings } from '../../hooks/properties';
@@ -13,7 +14,6 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { trimBefore } from '../../lib/validation';
 import type { AppScreenProps } from '../../navigation/routes';
 import { useToast } from '../../store/toast';
-import { PropertyLoader } from '../house/PropertyLoader';
 import { TimeZonePicker } from './TimeZonePicker';
 
 const settingsSchema = z.object({

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { emailInputProps } from '../../components/emailInputProps';
 import { FormTextField } from '../../components/FormTextField';
 import { RequestError } from '../../components/RequestError';
+import { RolePicker } from '../../components/RolePicker';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useCreateInvite } from '../../hooks/invites';
@@ -15,9 +16,8 @@ import { useUpdatePropertySettings } from '../../hooks/properties';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDiscardDialog } from '../../hooks/useDiscardConfirmation';
 import { useInviteForm, type InviteValues } from '../../hooks/useInviteForm';
+import { useInviteToast } from '../../hooks/useInviteToast';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { RolePicker } from '../members/RolePicker';
-import { useInviteToast } from '../members/useInviteToast';
 import { InvitedList } from './InvitedList';
 import { SetupStep } from './SetupStep';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { FeedResetBanner } from '../../components/FeedResetBanner';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { usePropertyQuery } from '../../hooks/properties';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import type { AppScreenProps } from '../../navigation/routes';
 import { FeedLinkCard } from './FeedLinkCard';
-import { FeedResetBanner } from './FeedResetBanner';
 import { ImportSection } from './ImportSection';
 import { ResetLinkSection } from './ResetLinkSection';
 import { SubscribeSection } from './SubscribeSection';

@@ -8,11 +8,11 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { StayRow } from '../../components/StayRow';
 import { useUpdateStay } from '../../hooks/stayMutations';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { StayForm } from './StayForm';
 import { getStayFormValues, stayFormSchema, type StayFields } from './stayFormSchema';
-import { StayRow } from './StayRow';
 
 interface EditStayFormProps {
   property: Property;

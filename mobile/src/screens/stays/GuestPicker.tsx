@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { playSelectionHaptic } from '../../lib/haptics';
+import { moveUserToFront } from '../../lib/members';
 import { getFirstName } from '../../lib/people';
 import { createStyles } from '../../store/palette';
 import { useCurrentUser } from '../../store/session';
@@ -21,10 +22,7 @@ export function GuestPicker({ members, email, onChange }: GuestPickerProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const userId = useCurrentUser().id;
-  const orderedMembers = [
-    ...members.filter((member) => member.userId === userId),
-    ...members.filter((member) => member.userId !== userId),
-  ];
+  const orderedMembers = moveUserToFront(members, userId);
 
   return (
     <ScrollView

@@ -14,7 +14,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getStayLabel } from '../../lib/stayLabels';
 import { useToast } from '../../store/toast';
-import { DownloadInviteButton } from '../sharing/DownloadInviteButton';
+import { DownloadInviteButton } from './DownloadInviteButton';
 
 interface StayActionsProps {
   stay: Stay;

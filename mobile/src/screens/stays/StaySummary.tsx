@@ -6,17 +6,17 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Hint } from '../../components/Hint';
 import { SheetHeader } from '../../components/SheetHeader';
+import { StayAvatar } from '../../components/StayAvatar';
 import { Text } from '../../components/Text';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useGuestMember } from '../../hooks/useGuestMember';
 import { useToday } from '../../hooks/useToday';
 import { getYear } from '../../lib/dates';
 import { isOwnerWeek } from '../../lib/stayGuest';
 import { getStayLabel } from '../../lib/stayLabels';
 import { useCurrentUser } from '../../store/session';
 import { spacing } from '../../theme';
-import { StayAvatar } from './StayAvatar';
 import { StayDates } from './StayDates';
-import { useGuestMember } from './useGuestMember';
 
 interface StaySummaryProps {
   stay: Stay;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text } from '../../components/Text';
-import { fixedColors, radii, spacing } from '../../theme';
+import { fixedColors, radii, spacing } from '../theme';
+import { Text } from './Text';
 
 interface OverlayLabelProps {
   text: string;

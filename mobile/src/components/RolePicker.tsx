@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Role } from '../../api/generated';
-import { OptionRow } from '../../components/OptionRow';
-import { RowGroup } from '../../components/RowGroup';
-import { playSelectionHaptic } from '../../lib/haptics';
+import type { Role } from '../api/generated';
+import { playSelectionHaptic } from '../lib/haptics';
+import { OptionRow } from './OptionRow';
+import { RowGroup } from './RowGroup';
 
 /** In ascending order of permissions, because each description extends the previous one. */
 const ROLES: Role[] = ['viewer', 'maintainer', 'owner'];

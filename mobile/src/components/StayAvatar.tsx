@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Member, Stay } from '../../api/generated';
-import { Avatar } from '../../components/Avatar';
-import { IconDisc } from '../../components/IconDisc';
+import type { Member, Stay } from '../api/generated';
+import { Avatar } from './Avatar';
+import { IconDisc } from './IconDisc';
 
 interface StayAvatarProps {
   stay: Stay;

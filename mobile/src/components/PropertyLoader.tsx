@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { Property } from '../../api/generated';
-import { QueryFallback } from '../../components/QueryFallback';
-import { Screen } from '../../components/Screen';
-import { usePropertyQuery } from '../../hooks/properties';
-import { ElevationContext } from '../../store/palette';
+import type { Property } from '../api/generated';
+import { usePropertyQuery } from '../hooks/properties';
+import { ElevationContext } from '../store/palette';
+import { QueryFallback } from './QueryFallback';
+import { Screen } from './Screen';
 
 interface PropertyLoaderProps {
   propertyId: string;

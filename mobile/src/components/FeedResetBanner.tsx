@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Property } from '../../api/generated';
-import { Banner } from '../../components/Banner';
-import { TextButton } from '../../components/TextButton';
-import { useDismissNotice } from '../../hooks/notices';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { Property } from '../api/generated';
+import { useDismissNotice } from '../hooks/notices';
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { Banner } from './Banner';
+import { TextButton } from './TextButton';
 
 interface FeedResetBannerProps {
   property: Property;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { Invite } from '../../api/generated';
-import { useToast } from '../../store/toast';
+import type { Invite } from '../api/generated';
+import { useToast } from '../store/toast';
 
 /** Returns a function that reports whether the server could mail a saved invite. */
 export function useInviteToast(): (invite: Invite) => void {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Stay } from '../../api/generated';
-import { Badge } from '../../components/Badge';
-import { ListRow } from '../../components/ListRow';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useToday } from '../../hooks/useToday';
-import { containsNight, countNights } from '../../lib/dates';
-import { isOwnerWeek } from '../../lib/stayGuest';
-import { getCalendarLabel } from '../../lib/stayLabels';
-import { useCurrentUser } from '../../store/session';
+import type { Stay } from '../api/generated';
+import { useFormatter } from '../hooks/useFormatter';
+import { useGuestMember } from '../hooks/useGuestMember';
+import { useToday } from '../hooks/useToday';
+import { containsNight, countNights } from '../lib/dates';
+import { isOwnerWeek } from '../lib/stayGuest';
+import { getCalendarLabel } from '../lib/stayLabels';
+import { useCurrentUser } from '../store/session';
+import { Badge } from './Badge';
+import { ListRow } from './ListRow';
 import { StayAvatar } from './StayAvatar';
-import { useGuestMember } from './useGuestMember';
 
 interface StayRowProps {
   stay: Stay;

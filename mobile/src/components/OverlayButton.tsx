@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { fixedColors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { fixedColors, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface OverlayButtonProps {
   label: string;

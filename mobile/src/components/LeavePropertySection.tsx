@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Property } from '../../api/generated';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { RequestError } from '../../components/RequestError';
-import { Section } from '../../components/Section';
-import { Spinner } from '../../components/Spinner';
-import { useMembersQuery } from '../../hooks/members';
-import { useLeaveProperty } from '../../hooks/properties';
-import { useConfirmation } from '../../hooks/useConfirmation';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useCurrentUser } from '../../store/session';
-import { isOnlyOwner } from './isOnlyOwner';
+import type { Property } from '../api/generated';
+import { useMembersQuery } from '../hooks/members';
+import { useLeaveProperty } from '../hooks/properties';
+import { useConfirmation } from '../hooks/useConfirmation';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { isOnlyOwner } from '../lib/members';
+import { useCurrentUser } from '../store/session';
+import { Card } from './Card';
+import { ListRow } from './ListRow';
+import { RequestError } from './RequestError';
+import { Section } from './Section';
+import { Spinner } from './Spinner';
 
 export function LeavePropertySection({ property }: { property: Property }): ReactElement | null {
   const { t } = useTranslation();
