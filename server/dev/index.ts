@@ -17,7 +17,7 @@ import { createDevRouter } from './devRouter.js';
 import { FakePushGateway } from './FakePushGateway.js';
 import { createMockOAuth, createProvidersForMock } from './mockOAuth/mockOAuth.js';
 import { SAMPLE_ACCOUNTS } from './mockOAuth/sampleAccounts.js';
-import { SEED_PASSWORD } from './seed/people.js';
+import { SEED_PASSWORD } from './seed/users.js';
 import { seedDatabase } from './seed/seedDatabase.js';
 import { printMessage, startSmtpInbox } from './smtpInbox.js';
 

@@ -9,7 +9,7 @@ import { updateHouseInfo } from '../../src/services/houseInfo.js';
 import { insertMembership } from '../../src/services/memberships.js';
 import { createProperty } from '../../src/services/properties.js';
 import { FJELLRO_HOUSE_INFO, SOLBAKKEN_HOUSE_INFO } from './houseInfo.js';
-import { seedPeople, type People } from './people.js';
+import { seedUsers, type SeedUsers } from './users.js';
 import { seedPhotos } from './photos.js';
 import { FJELLRO_STAYS, seedStays, SOLBAKKEN_STAYS } from './stays.js';
 
@@ -18,17 +18,17 @@ export async function seedDatabase(context: AppContext): Promise<void> {
   const { db } = context;
   if (countRows(db, users) > 0) return;
 
-  const people = await seedPeople(context);
-  const solbakkenId = runInTransaction(db, () => seedSolbakken(context, people));
-  const fjellroId = runInTransaction(db, () => seedFjellro(context, people));
+  const usersByName = await seedUsers(context);
+  const solbakkenId = runInTransaction(db, () => seedSolbakken(context, usersByName));
+  const fjellroId = runInTransaction(db, () => seedFjellro(context, usersByName));
   await Promise.all([
     seedPhotos(context, solbakkenId, ['summer', 'autumn', 'night']),
     seedPhotos(context, fjellroId, ['winter']),
   ]);
 }
 
-function seedSolbakken(context: AppContext, people: People): string {
-  const { ingrid, jonas, maja, ole } = people;
+function seedSolbakken(context: AppContext, usersByName: SeedUsers): string {
+  const { ingrid, jonas, maja, ole } = usersByName;
   const propertyId = randomUUID();
   createProperty(rewindClock(context, 400), ingrid.id, {
     id: propertyId,
@@ -39,13 +39,13 @@ function seedSolbakken(context: AppContext, people: People): string {
   insertMembership(rewindClock(context, 350), { propertyId, userId: maja.id, role: 'maintainer' });
   insertMembership(rewindClock(context, 200), { propertyId, userId: ole.id, role: 'viewer' });
   updateHouseInfo(context, propertyId, SOLBAKKEN_HOUSE_INFO);
-  seedStays(context, authorizeMember(context, ingrid.id, propertyId), people, SOLBAKKEN_STAYS);
+  seedStays(context, authorizeMember(context, ingrid.id, propertyId), usersByName, SOLBAKKEN_STAYS);
   seedPendingInvite(rewindClock(context, 2), propertyId, ingrid.id);
   return propertyId;
 }
 
-function seedFjellro(context: AppContext, people: People): string {
-  const { ingrid, maja } = people;
+function seedFjellro(context: AppContext, usersByName: SeedUsers): string {
+  const { ingrid, maja } = usersByName;
   const propertyId = randomUUID();
   createProperty(rewindClock(context, 90), maja.id, {
     id: propertyId,
@@ -55,7 +55,7 @@ function seedFjellro(context: AppContext, people: People): string {
   });
   insertMembership(context, { propertyId, userId: ingrid.id, role: 'viewer', notices: ['joined'] });
   updateHouseInfo(context, propertyId, FJELLRO_HOUSE_INFO);
-  seedStays(context, authorizeMember(context, maja.id, propertyId), people, FJELLRO_STAYS);
+  seedStays(context, authorizeMember(context, maja.id, propertyId), usersByName, FJELLRO_STAYS);
   return propertyId;
 }
 

@@ -4,7 +4,7 @@ import type { AppContext } from '../../src/context.js';
 import { addDaysToDate } from '../../src/lib/dateRange.js';
 import type { PropertyAccess } from '../../src/services/authorization.js';
 import { insertStayRow } from '../../src/services/stayQueries.js';
-import type { People, PersonName } from './people.js';
+import type { SeedUsers, SeedUserName } from './users.js';
 
 /** A stay with neither `guest` nor `guestEmail` is a block. */
 interface SeedStay {
@@ -13,7 +13,7 @@ interface SeedStay {
   /** 1 is Monday. */
   weekday: number;
   nightCount: number;
-  guest?: PersonName;
+  guest?: SeedUserName;
   guestEmail?: string;
   title?: string;
   note?: string;
@@ -59,7 +59,7 @@ export const FJELLRO_STAYS: SeedStay[] = repeatStay({ ...WEEKEND, guest: 'maja' 
 export function seedStays(
   { db, clock }: AppContext,
   access: PropertyAccess,
-  people: People,
+  usersByName: SeedUsers,
   stays: SeedStay[],
 ): void {
   const todayWeekday = getISODay(parseISO(access.today));
@@ -68,7 +68,7 @@ export function seedStays(
       access.today,
       stay.weekOffset * 7 + stay.weekday - todayWeekday,
     );
-    const guest = stay.guest && people[stay.guest];
+    const guest = stay.guest && usersByName[stay.guest];
     const guestEmail = guest?.email ?? stay.guestEmail ?? null;
     insertStayRow(db, {
       id: randomUUID(),
@@ -82,7 +82,7 @@ export function seedStays(
       note: stay.note ?? null,
       source: 'app',
       importUid: null,
-      createdBy: people.maja.id,
+      createdBy: usersByName.maja.id,
       updatedAt: subDays(clock.now(), 4),
     });
   }

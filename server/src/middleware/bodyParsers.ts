@@ -21,10 +21,13 @@ function createMultipartParser(uploadLimit: UploadLimit): RequestHandler {
 
   return (request, response, next) =>
     parseMultipartBody(request, response, (error?: unknown) => {
-      if (error instanceof Error) next(toUploadError(error, uploadLimit));
-      else if (!request.file)
+      if (error instanceof Error) {
+        next(toUploadError(error, uploadLimit));
+      } else if (!request.file) {
         next(new ApiError('validation_failed', 'The multipart part "file" is missing'));
-      else next();
+      } else {
+        next();
+      }
     });
 }
 

@@ -7,5 +7,6 @@ const MIN_BODY_BYTES = 4096;
 /** Compresses JSON only: photos are compressed already, and the feed is for third-party clients. */
 export const compressJsonResponses: RequestHandler = compression({
   threshold: MIN_BODY_BYTES,
-  filter: (_request, response) => !!response.get('Content-Type')?.startsWith('application/json'),
+  filter: (_request, response) =>
+    response.get('Content-Type')?.startsWith('application/json') ?? false,
 });

@@ -34,7 +34,7 @@ type UntypedHandler = (input: unknown) => unknown;
 
 const MAX_REPORTED_ISSUES = 20;
 
-/** Creates a router that authenticates, validates and answers each operation as it is declared. */
+/** Creates a router that authenticates, validates and handles each operation as it is declared. */
 export function createOperationRouter<T extends Record<string, Operation>>(
   context: AppContext,
   operations: T,

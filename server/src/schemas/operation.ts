@@ -7,7 +7,7 @@ export interface UploadLimit {
 }
 
 /**
- * One HTTP operation. The same declaration validates requests and yields openapi.json, where its
+ * One HTTP operation. The same declaration validates requests and generates openapi.json, where its
  * key in the operations object of its resource becomes the operationId.
  */
 export interface Operation {

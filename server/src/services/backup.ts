@@ -28,8 +28,9 @@ export async function createBackup(
   if (!existsSync(getDatabasePath(dataDirectory))) {
     throw new Error(`dataDirectory (${dataDirectory}) contains no database`);
   }
-  if (existsSync(outputDirectory))
+  if (existsSync(outputDirectory)) {
     throw new Error(`outputDirectory (${outputDirectory}) already exists`);
+  }
 
   await mkdir(path.dirname(outputDirectory), { recursive: true });
   const temporaryDirectory = await mkdtemp(`${path.resolve(outputDirectory)}.partial-`);

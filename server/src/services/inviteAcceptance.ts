@@ -32,7 +32,7 @@ export function redeemInvite(context: AppContext, user: UserRow, token: string):
   const { db, clock } = context;
   return runInTransaction(db, () => {
     const invite = findInviteByToken(db, token);
-    // A member consumes nothing: sign-in has just accepted their invite, or it is someone else's.
+    // For a member the invite is unchanged: it is already accepted, or is for another user.
     if (invite && findPropertyAccess(context, user.id, invite.propertyId)) return invite.propertyId;
 
     if (!invite || !isInviteRedeemable(invite, clock.now())) {

@@ -54,7 +54,7 @@ export async function sendInviteEmail(
     db.update(invites).set({ sentAt: clock.now() }).where(hasSentToken).run();
   } catch (error) {
     logger.error({ err: error, inviteId: invite.id }, 'Invite email was not sent');
-    // An outage must not use up the daily limit.
+    // An unsent email does not count towards the daily limit.
     db.delete(inviteEmails).where(eq(inviteEmails.id, id)).run();
   }
   return toInvite(getInviteRow(db, invite.id));

@@ -6,7 +6,7 @@ import { definePreparedQuery, type Database } from '../db/database.js';
 import { sessions, users, type UserRow } from '../db/schema/accounts.js';
 import { generateToken, hashToken } from '../lib/tokens.js';
 
-// More than a year, because people open the app seasonally.
+// More than a year, because users open the app seasonally.
 const IDLE_TIMEOUT_MS = 400 * millisecondsInDay;
 // Recording every use would turn each read request into a disk write.
 const LAST_USED_RESOLUTION_MS = millisecondsInHour;

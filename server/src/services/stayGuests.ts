@@ -25,7 +25,8 @@ export function resolveGuestUserId(
   { propertyId, kind, guestEmail }: Pick<Stay, 'propertyId' | 'kind' | 'guestEmail'>,
 ): string | null {
   if (kind === 'blocked') return null;
-  if (!guestEmail)
+  if (!guestEmail) {
     throw new ApiError('guest_email_required', 'guestEmail is required when kind is booked');
+  }
   return getMemberByEmailQuery(db).get({ propertyId, guestEmail })?.userId ?? null;
 }

@@ -42,7 +42,7 @@ const getStayByIdQuery = definePreparedQuery((db) =>
 const getStaysInRangeQuery = definePreparedQuery((db) => {
   const isOfProperty = eq(stays.propertyId, sql.placeholder('propertyId'));
   const startDate = sql.placeholder('startDate');
-  // Stays never overlap, so of those that start before the range only the last can reach into it.
+  // Stays never overlap, so of those that start before the range only the last can intersect it.
   // Starting the index scan there makes its cost independent of the property's history.
   const predecessorStartDate = db
     .select({ startDate: max(stays.startDate) })

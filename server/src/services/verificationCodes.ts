@@ -55,7 +55,7 @@ export async function sendVerificationCode(
   try {
     await mail.sendMail(email, content);
   } catch (cause) {
-    // An outage must not use up the daily limit. A code that was already guessed at still counts.
+    // An unsent code does not count towards the daily limit, unless attemptCount is above 0.
     db.delete(verificationCodes)
       .where(and(eq(verificationCodes.id, id), eq(verificationCodes.attemptCount, 0)))
       .run();

@@ -17,8 +17,8 @@ type InviteSummaryText = Record<
 /** Returns the template values that the invite email and the invite page share. */
 export function translateInviteSummary(locale: Locale, summary: InviteSummary): InviteSummaryText {
   const t = getTranslator(locale);
-  const inviterName = toSingleLine(summary.inviterName);
-  const propertyName = toSingleLine(summary.propertyName);
+  const inviterName = collapseWhitespace(summary.inviterName);
+  const propertyName = collapseWhitespace(summary.propertyName);
   return {
     subject: t('inviteEmail.subject', { inviterName, propertyName }),
     heading: t('invite.heading', { propertyName }),
@@ -30,6 +30,6 @@ export function translateInviteSummary(locale: Locale, summary: InviteSummary): 
 }
 
 /** A line break in a name would otherwise start a forged paragraph in an email's text part. */
-function toSingleLine(name: string): string {
+function collapseWhitespace(name: string): string {
   return name.replaceAll(/[\s\p{Cc}]+/gu, ' ');
 }

@@ -23,7 +23,7 @@ describe.each(ACCESS_TABLE)('$operationId', ({ operationId, sendRequest, expecte
   const allowedCases = cases.filter(({ expectedOutcome }) => expectedOutcome === 'ok');
   const deniedCases = cases.filter(({ expectedOutcome }) => expectedOutcome !== 'ok');
 
-  it.each(allowedCases)('gives $caller the declared response', async ({ caller }) => {
+  it.each(allowedCases)('returns the declared response to $caller', async ({ caller }) => {
     const { status, schema } = operationsById[operationId].response;
 
     const response = await sendRequest(await setUpAccessFixture(caller));
@@ -34,7 +34,7 @@ describe.each(ACCESS_TABLE)('$operationId', ({ operationId, sendRequest, expecte
   });
 
   it.each(deniedCases)(
-    'gives $caller $expectedOutcome and writes nothing',
+    'returns $expectedOutcome to $caller and writes nothing',
     async ({ caller, expectedOutcome }) => {
       const fixture = await setUpAccessFixture(caller);
       const expectedRows = readAllRows(fixture.server.db.$client);

@@ -81,7 +81,7 @@ describe('DELETE /account', () => {
     expect(listPhotoFiles(server)).toEqual([]);
   });
 
-  it('refuses the last owner of a shared property and deletes nothing', async () => {
+  it('rejects the last owner of a shared property and deletes nothing', async () => {
     const { server, owner, property } = await setUpProperty();
     createTestMember(server, property, 'viewer');
     createTestProperty(server, owner, { name: 'Fjellro' });

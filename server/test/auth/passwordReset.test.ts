@@ -68,7 +68,7 @@ describe('POST /auth/reset/confirm', () => {
     expect((await createApiClient(server, body.token).get('/properties')).status).toBe(200);
   });
 
-  it('gives a password to an account that had none', async () => {
+  it('sets the password of an account that had none', async () => {
     const server = await startTestServer();
     createTestUser(server, { email: EMAIL, passwordHash: null });
 

@@ -19,7 +19,7 @@ describe('POST /auth/email', () => {
     ['an incorrect password', { password: 'incorrect' }],
     ['an unknown address', { email: 'unknown@example.com' }],
     ['an account without a password', { email: 'provider@example.com' }],
-  ])('returns the same 401 for %s', async (_case, fields) => {
+  ])('returns the same 401 for %s', async (_description, fields) => {
     const server = await startTestServer();
     await signUp(server);
     createTestUser(server, { email: 'provider@example.com', passwordHash: null });
@@ -46,7 +46,7 @@ describe('POST /auth/sign-out', () => {
 
 describe('a session token', () => {
   it.each(['Bearer unknown', 'Bearer', 'Basic dXNlcg=='])(
-    'is not found in the header %j',
+    'returns 401 for the Authorization header %j',
     async (header) => {
       const server = await startTestServer();
 
@@ -67,7 +67,7 @@ describe('a session token', () => {
   it.each([
     [400, 200],
     [401, 401],
-  ])('unused for %i days gives status %i', async (days, expectedStatus) => {
+  ])('unused for %i days returns %i', async (days, expectedStatus) => {
     const server = await startTestServer();
     const { api } = createTestUser(server);
 

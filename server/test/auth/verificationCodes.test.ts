@@ -29,7 +29,7 @@ describe('a verification code', () => {
   it.each([
     [14, 200],
     [15, 400],
-  ])('after %i minutes gives status %i', async (minutes, expectedStatus) => {
+  ])('after %i minutes returns %i', async (minutes, expectedStatus) => {
     const server = await startTestServer();
     const code = await receiveSignUpCode(server);
 

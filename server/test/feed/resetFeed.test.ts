@@ -25,7 +25,7 @@ describe('POST /properties/:id/feed/reset', () => {
     expect((await requestFeed(server, response.body)).text).toContain(`UID:${stay.id}@app`);
   });
 
-  it('gives a member one notice after repeated resets', async () => {
+  it('stores one notice per member after repeated resets', async () => {
     const { server, owner, property } = await setUpProperty();
     const viewer = createTestMember(server, property, 'viewer');
 

@@ -29,7 +29,7 @@ describe('FacebookOAuthProvider', () => {
     expect(await authorizeAndFetchProfile(providers.facebook)).toMatchObject({ email: null });
   });
 
-  it('rejects a code that the token endpoint refuses', async () => {
+  it('rejects when the token endpoint returns 400', async () => {
     const { providers } = await startMockProviders();
 
     await expect(

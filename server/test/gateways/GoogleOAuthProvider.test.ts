@@ -67,7 +67,7 @@ describe('GoogleOAuthProvider', () => {
     },
   );
 
-  it('rejects a code that the token endpoint refuses', async () => {
+  it('rejects when the token endpoint returns 400', async () => {
     const { providers } = await startMockProviders();
 
     await expect(authorizeAndFetchProfile(providers.google, { code: 'unknown' })).rejects.toThrow(

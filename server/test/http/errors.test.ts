@@ -32,7 +32,7 @@ describe('a JSON body', () => {
   it.each([
     [262_144, { status: 201 }],
     [262_145, { status: 413, body: { code: 'payload_too_large', details: { limit: 262_144 } } }],
-  ])('of %i bytes gives %j', async (byteCount, expectedResponse) => {
+  ])('of %i bytes returns %j', async (byteCount, expectedResponse) => {
     const { owner } = await setUpProperty();
     const body = JSON.stringify({ id: randomUUID(), name: 'Fjellro', timezone: 'UTC' }).padEnd(
       byteCount,
@@ -66,7 +66,7 @@ describe('a multipart body', () => {
 });
 
 describe('a path', () => {
-  it.each(['/unknown', '/stays/not-a-uuid'])('%s gives not_found', async (path) => {
+  it.each(['/unknown', '/stays/not-a-uuid'])('%s returns not_found', async (path) => {
     const { owner } = await setUpProperty();
 
     expect(await owner.api.get(path)).toMatchObject({ status: 404, body: { code: 'not_found' } });
@@ -78,14 +78,16 @@ describe('a path', () => {
     expect(await owner.api.get('/stays/%E0%A4')).toMatchObject(VALIDATION_FAILED);
   });
 
-  it('gives a non-member the same 404 for an existing stay as for an unknown one', async () => {
+  it('returns the same 404 to a non-member for an existing and an unknown stay', async () => {
     const { server, property } = await setUpProperty();
     const { api } = createTestUser(server);
 
-    const existing = await api.get(`/stays/${createTestStay(server, property).id}`).expect(404);
-    const unknown = await api.get(`/stays/${randomUUID()}`).expect(404);
+    const existingResponse = await api
+      .get(`/stays/${createTestStay(server, property).id}`)
+      .expect(404);
+    const unknownResponse = await api.get(`/stays/${randomUUID()}`).expect(404);
 
-    expect(existing.body).toEqual(unknown.body);
+    expect(existingResponse.body).toEqual(unknownResponse.body);
   });
 });
 

@@ -93,7 +93,7 @@ describe('the failed sign-in limit', () => {
     });
   });
 
-  it('counts every spelling of the email address together', async () => {
+  it('counts by the normalized email address', async () => {
     expect((await signIn(await setUpTenFailures(), { email: ' SARA@example.com' })).status).toBe(
       429,
     );

@@ -43,7 +43,7 @@ describe('limits of recurrence expansion', () => {
     ]);
   });
 
-  it('lists the remaining series as invalid once the step budget of the file is spent', async () => {
+  it('lists the remaining series as invalid once the step budget of the file is exhausted', async () => {
     const series = buildEvent('DTSTART:19900101', 'RRULE:FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30');
     const outcomes = await parseOutcomes(...Array<string>(2000).fill(series));
     expect(outcomes.slice(100)).toEqual(Array(1900).fill('invalid_recurrence'));

@@ -53,7 +53,7 @@ describe('splitting into events', () => {
     expect(outcomes).toEqual(['2027-03-25/2027-03-29', '2027-05-01/2027-05-03']);
   });
 
-  it('lists an event with a damaged BEGIN line as invalid', async () => {
+  it('lists an event with a malformed BEGIN line as invalid', async () => {
     expect(await parseOutcomes(easterEvent.replace('BEGIN', 'BEGN'))).toEqual(['invalid_date']);
   });
 

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { buildAllDayEvent, buildEvent, parseOutcomes } from '../support/calendarFiles.js';
 
-const FIRST = '2027-02-05/2027-02-07';
-const SECOND = '2027-02-12/2027-02-14';
-const THIRD = '2027-02-19/2027-02-21';
-const THREE_WEEKS = 'RRULE:FREQ=WEEKLY;COUNT=3';
+const FIRST_RANGE = '2027-02-05/2027-02-07';
+const SECOND_RANGE = '2027-02-12/2027-02-14';
+const THIRD_RANGE = '2027-02-19/2027-02-21';
+const WEEKLY_RULE = 'RRULE:FREQ=WEEKLY;COUNT=3';
 
 function buildAllDaySeries(...lines: string[]) {
   return buildAllDayEvent('2027-02-05', '2027-02-07', 'UID:ski', ...lines);
@@ -31,7 +31,10 @@ describe('RRULE', () => {
     'FREQ=MONTHLY;BYDAY=1FR, 2FR;COUNT=2',
     'RSCALE=GREGORIAN;FREQ=DAILY;INTERVAL=7;COUNT=2',
   ])('expands %s', async (rule) => {
-    expect(await parseOutcomes(buildAllDaySeries(`RRULE:${rule}`))).toEqual([FIRST, SECOND]);
+    expect(await parseOutcomes(buildAllDaySeries(`RRULE:${rule}`))).toEqual([
+      FIRST_RANGE,
+      SECOND_RANGE,
+    ]);
   });
 
   it.each([
@@ -43,18 +46,18 @@ describe('RRULE', () => {
     '20270219T045959Z',
   ])('ends an all-day series at UNTIL=%s', async (until) => {
     const series = buildAllDaySeries(`RRULE:FREQ=WEEKLY;UNTIL=${until}`);
-    expect(await parseOutcomes(series)).toEqual([FIRST, SECOND]);
+    expect(await parseOutcomes(series)).toEqual([FIRST_RANGE, SECOND_RANGE]);
   });
 
   it.each(['20270211', '20270211T200000', '20270212T010000Z', '20270219T005959Z'])(
     'ends a timed series at UNTIL=%s',
     async (until) => {
       const series = buildTimedSeries(`RRULE:FREQ=WEEKLY;BYDAY=TH;UNTIL=${until}`);
-      expect(await parseOutcomes(series)).toEqual([FIRST, SECOND]);
+      expect(await parseOutcomes(series)).toEqual([FIRST_RANGE, SECOND_RANGE]);
     },
   );
 
-  it('stops an endless series at the end of the booking window', async () => {
+  it('stops an unbounded series at the end of the booking window', async () => {
     const outcomes = await parseOutcomes(buildAllDaySeries('RRULE:FREQ=WEEKLY'));
     expect(outcomes.at(-1)).toBe('2027-12-31/2028-01-02');
   });
@@ -66,7 +69,7 @@ describe('RRULE', () => {
 
   it('counts DTSTART as the first occurrence even if the rule does not match it', async () => {
     const series = buildAllDaySeries('RRULE:FREQ=WEEKLY;BYDAY=MO;COUNT=2');
-    expect(await parseOutcomes(series)).toEqual([FIRST, '2027-02-08/2027-02-10']);
+    expect(await parseOutcomes(series)).toEqual([FIRST_RANGE, '2027-02-08/2027-02-10']);
   });
 
   it('skips months without the day of the month', async () => {
@@ -84,7 +87,7 @@ describe('RRULE', () => {
   });
 
   it.each([
-    ['RRULE:', FIRST],
+    ['RRULE:', FIRST_RANGE],
     ['RRULE:FREQ=HOURLY;COUNT=2', 'recurrence_too_frequent'],
     ['RRULE:FREQ=DAILY;BYHOUR=8,20', 'recurrence_too_frequent'],
     ['RRULE:FREQ=WEEKLY;UNTIL=20270101', 'no_occurrences'],
@@ -102,7 +105,7 @@ describe('RRULE', () => {
   it.each(['EXRULE:FREQ=MONTHLY', 'RRULE:FREQ=MONTHLY', 'EXDATE:soon', 'RDATE:20270230'])(
     'rejects a series that also has %s',
     async (line) => {
-      expect(await parseOutcomes(buildAllDaySeries(THREE_WEEKS, line))).toEqual([
+      expect(await parseOutcomes(buildAllDaySeries(WEEKLY_RULE, line))).toEqual([
         'invalid_recurrence',
       ]);
     },
@@ -116,7 +119,10 @@ describe('EXDATE', () => {
     'EXDATE;TZID=Asia/Tokyo:20270212T000000',
     'EXDATE:20270211T230000Z',
   ])('removes an all-day occurrence with %s', async (line) => {
-    expect(await parseOutcomes(buildAllDaySeries(THREE_WEEKS, line))).toEqual([FIRST, THIRD]);
+    expect(await parseOutcomes(buildAllDaySeries(WEEKLY_RULE, line))).toEqual([
+      FIRST_RANGE,
+      THIRD_RANGE,
+    ]);
   });
 
   it.each([
@@ -125,16 +131,19 @@ describe('EXDATE', () => {
     'EXDATE:20270211T000000',
     'EXDATE;VALUE=DATE:20270211',
   ])('removes a timed occurrence with %s', async (line) => {
-    expect(await parseOutcomes(buildTimedSeries(THREE_WEEKS, line))).toEqual([FIRST, THIRD]);
+    expect(await parseOutcomes(buildTimedSeries(WEEKLY_RULE, line))).toEqual([
+      FIRST_RANGE,
+      THIRD_RANGE,
+    ]);
   });
 
   it('ignores an empty list', async () => {
-    const series = buildAllDaySeries(THREE_WEEKS, 'EXDATE;VALUE=DATE:');
-    expect(await parseOutcomes(series)).toEqual([FIRST, SECOND, THIRD]);
+    const series = buildAllDaySeries(WEEKLY_RULE, 'EXDATE;VALUE=DATE:');
+    expect(await parseOutcomes(series)).toEqual([FIRST_RANGE, SECOND_RANGE, THIRD_RANGE]);
   });
 
   it('lists a series whose occurrences are all excluded', async () => {
-    const series = buildAllDaySeries(THREE_WEEKS, 'EXDATE:20270205,20270212', 'EXDATE:20270219');
+    const series = buildAllDaySeries(WEEKLY_RULE, 'EXDATE:20270205,20270212', 'EXDATE:20270219');
     expect(await parseOutcomes(series)).toEqual(['no_occurrences']);
   });
 });
@@ -142,60 +151,63 @@ describe('EXDATE', () => {
 describe('RDATE', () => {
   it('adds occurrences in date order, each once', async () => {
     const series = buildAllDaySeries('RDATE;VALUE=DATE:20270219,20270205,20270212');
-    expect(await parseOutcomes(series)).toEqual([FIRST, SECOND, THIRD]);
+    expect(await parseOutcomes(series)).toEqual([FIRST_RANGE, SECOND_RANGE, THIRD_RANGE]);
   });
 
   it.each(['20270212T010000Z', '20270211'])('adds %s to a timed series', async (value) => {
-    expect(await parseOutcomes(buildTimedSeries(`RDATE:${value}`))).toEqual([FIRST, SECOND]);
+    expect(await parseOutcomes(buildTimedSeries(`RDATE:${value}`))).toEqual([
+      FIRST_RANGE,
+      SECOND_RANGE,
+    ]);
   });
 
   it.each(['20270305T100000Z', 'P4D'])(
     'gives a period that ends with %s its own length',
     async (end) => {
       const series = buildAllDaySeries(`RDATE;VALUE=PERIOD:20270301T150000Z/${end}`);
-      expect(await parseOutcomes(series)).toEqual([FIRST, '2027-03-01/2027-03-05']);
+      expect(await parseOutcomes(series)).toEqual([FIRST_RANGE, '2027-03-01/2027-03-05']);
     },
   );
 });
 
 describe('RECURRENCE-ID', () => {
-  const MOVED = '2027-03-01/2027-03-04';
+  const MOVED_RANGE = '2027-03-01/2027-03-04';
 
   it('replaces an occurrence with an override that precedes the series', async () => {
     const override = buildOverride('RECURRENCE-ID:20270212T010000Z');
-    expect(await parseOutcomes(override, buildTimedSeries(THREE_WEEKS))).toEqual([
-      MOVED,
-      FIRST,
-      THIRD,
+    expect(await parseOutcomes(override, buildTimedSeries(WEEKLY_RULE))).toEqual([
+      MOVED_RANGE,
+      FIRST_RANGE,
+      THIRD_RANGE,
     ]);
   });
 
   it('removes an occurrence whose override is cancelled', async () => {
     const override = buildOverride('RECURRENCE-ID:20270212', 'STATUS:CANCELLED');
-    expect(await parseOutcomes(buildAllDaySeries(THREE_WEEKS), override)).toEqual([
-      FIRST,
-      THIRD,
+    expect(await parseOutcomes(buildAllDaySeries(WEEKLY_RULE), override)).toEqual([
+      FIRST_RANGE,
+      THIRD_RANGE,
       'cancelled',
     ]);
   });
 
   it('does not expand the RRULE of an override', async () => {
-    expect(await parseOutcomes(buildOverride('RECURRENCE-ID:20270212', THREE_WEEKS))).toEqual([
-      MOVED,
+    expect(await parseOutcomes(buildOverride('RECURRENCE-ID:20270212', WEEKLY_RULE))).toEqual([
+      MOVED_RANGE,
     ]);
   });
 
   it('keeps an override of a series that has no night', async () => {
-    const series = buildEvent('UID:ski', 'DTSTART:20270205T100000', 'DURATION:PT1H', THREE_WEEKS);
+    const series = buildEvent('UID:ski', 'DTSTART:20270205T100000', 'DURATION:PT1H', WEEKLY_RULE);
     const override = buildOverride('RECURRENCE-ID:20270212T100000');
-    expect(await parseOutcomes(series, override)).toEqual(['no_night', MOVED]);
+    expect(await parseOutcomes(series, override)).toEqual(['no_night', MOVED_RANGE]);
   });
 
   it('rejects a series that an override changes from one occurrence onwards', async () => {
     const override = buildOverride('RECURRENCE-ID;RANGE=THISANDFUTURE:20270212');
-    expect(await parseOutcomes(buildAllDaySeries(THREE_WEEKS), override)).toEqual([
+    expect(await parseOutcomes(buildAllDaySeries(WEEKLY_RULE), override)).toEqual([
       'invalid_recurrence',
-      MOVED,
+      MOVED_RANGE,
     ]);
   });
 });

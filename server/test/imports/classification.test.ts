@@ -164,18 +164,21 @@ describe('booking window', () => {
     ['maintainer', '2028-07-02', 'SUMMARY:Block', 'outside_booking_window'],
     ['owner', '2028-07-02', 'SUMMARY:Block', null],
     ['owner', '2028-07-02', 'ATTENDEE:mailto:ole@example.com', 'outside_booking_window'],
-  ] as const)('for role %s, end %s and %s gives reason %s', async (role, endDate, line, reason) => {
-    const { server, property } = await setUpProperty();
-    const member = createTestMember(server, property, role);
+  ] as const)(
+    'for role %s, end %s and %s returns reason %s',
+    async (role, endDate, line, reason) => {
+      const { server, property } = await setUpProperty();
+      const member = createTestMember(server, property, role);
 
-    const { events } = await commitCalendar(
-      member,
-      property,
-      buildSingleEventFile('2028-06-28', endDate, line),
-    );
+      const { events } = await commitCalendar(
+        member,
+        property,
+        buildSingleEventFile('2028-06-28', endDate, line),
+      );
 
-    expect(events).toMatchObject([{ reason }]);
-  });
+      expect(events).toMatchObject([{ reason }]);
+    },
+  );
 });
 
 describe('guest', () => {

@@ -17,19 +17,19 @@ import { startTestServer } from '../support/testServer.js';
 
 const SEED = 5545;
 
-const titleCharacter = fc.oneof(
+const titleCharacterArbitrary = fc.oneof(
   fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }).filter((text) => !/\p{Cc}/u.test(text)),
   fc.constantFrom(...Array.from('\\;,:"^ nNå\u00a0\u2028\ufeff')),
 );
 
 // The API trims a title before it saves it.
-const title = fc
-  .string({ unit: titleCharacter, maxLength: LIMITS.stayTitleLength, size: 'max' })
+const titleArbitrary = fc
+  .string({ unit: titleCharacterArbitrary, maxLength: LIMITS.stayTitleLength, size: 'max' })
   .map((text) => text.trim())
   .filter((text) => text !== '');
 
-const titledStays = fc
-  .array(fc.record({ title, nightCount: fc.integer({ min: 1, max: 90 }) }))
+const titledStaysArbitrary = fc
+  .array(fc.record({ title: titleArbitrary, nightCount: fc.integer({ min: 1, max: 90 }) }))
   .map((stays) =>
     stays.map((stay, index) => {
       const startDate = addDaysToDate('2026-12-01', index * 90);
@@ -37,7 +37,7 @@ const titledStays = fc
     }),
   );
 
-const mutation = fc.record({
+const mutationArbitrary = fc.record({
   offset: fc.nat(),
   removedByteCount: fc.oneof(fc.nat(1), fc.nat(40)),
   insertion: fc.oneof(
@@ -60,10 +60,10 @@ const mutation = fc.record({
   ),
 });
 
-const mutatedFile = fc
+const mutatedFileArbitrary = fc
   .tuple(
     fc.constantFrom(...Object.keys(expectations.files)),
-    fc.array(mutation, { minLength: 1, maxLength: 5 }),
+    fc.array(mutationArbitrary, { minLength: 1, maxLength: 5 }),
   )
   .map(([fileName, mutations]) => {
     let file = readCalendarFixture(fileName);
@@ -82,7 +82,7 @@ describe('import of generated files', () => {
   it('restores the dates and titles of any feed in an empty property', async () => {
     const server = await startTestServer();
 
-    const roundTrip = fc.asyncProperty(titledStays, async (stays) => {
+    const roundTrip = fc.asyncProperty(titledStaysArbitrary, async (stays) => {
       const owner = createTestUser(server);
       const source = createTestProperty(server, owner);
       const target = createTestProperty(server, owner);
@@ -96,10 +96,10 @@ describe('import of generated files', () => {
     await fc.assert(roundTrip, { seed: SEED, numRuns: 100 });
   });
 
-  it('answers any mutated file with a result or a refusal', async () => {
+  it('returns 200 or 422 for any mutated file', async () => {
     const { owner, property } = await setUpProperty();
 
-    const noServerError = fc.asyncProperty(mutatedFile, async (file) => {
+    const noServerError = fc.asyncProperty(mutatedFileArbitrary, async (file) => {
       const response = await uploadCalendar('commit', owner, property, file);
 
       expect(response.status).toBeOneOf([200, 422]);

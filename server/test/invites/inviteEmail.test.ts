@@ -80,7 +80,7 @@ describe('invite email with markup in names', () => {
 describe('invite email with line breaks in names', () => {
   const names = { displayName: 'Åse\r\nCc: kari@example.com', propertyName: 'Sol\n\nbakken' };
 
-  it('gains no header or recipient', async () => {
+  it('has no additional header or recipient', async () => {
     const { headers, recipients } = await receiveInvite(names);
 
     expect(headers.has('cc')).toBe(false);
@@ -93,7 +93,7 @@ describe('invite email with line breaks in names', () => {
     expect(subject).toBe('Åse Cc: kari@example.com invited you to Sol bakken');
   });
 
-  it('gains no line in the text part', async () => {
+  it('has no additional line in the text part', async () => {
     const { text } = await receiveInvite(names);
 
     expect(text).toContain('invited to Sol bakken\n\nÅse Cc: kari@example.com would like');

@@ -74,7 +74,7 @@ describe('GET /invite/:token', () => {
     ['nn-NO,en;q=0.5', 'nb'],
     ['es,fr;q=0.5', 'fr'],
     ['ja', 'en'],
-  ])('answers Accept-Language %s in %s', async (acceptLanguage, expectedLocale) => {
+  ])('for Accept-Language %s uses locale %s', async (acceptLanguage, expectedLocale) => {
     const { openPage } = await setUpPage();
 
     const { text } = await openPage().set('Accept-Language', acceptLanguage);

@@ -14,7 +14,7 @@ async function setUpToken() {
 }
 
 describe('POST /invites/redeem', () => {
-  it('admits an account that has another address', async () => {
+  it('adds an account that has another address as a member', async () => {
     const { property, token, user } = await setUpToken();
 
     await redeemToken(user, token).expect(200, { propertyId: property.id });
@@ -38,7 +38,7 @@ describe('POST /invites/redeem', () => {
     expect(body.code).toBe('invalid_invite_token');
   });
 
-  it('admits only one of two concurrent users', async () => {
+  it('accepts only one of two concurrent requests', async () => {
     const { server, token, user } = await setUpToken();
 
     const responses = await Promise.all([
@@ -95,7 +95,7 @@ describe('POST /invites/redeem', () => {
     expect(await listInvites()).toMatchObject([{ status: 'accepted' }, { status: 'accepted' }]);
   });
 
-  it('does not readmit a removed member', async () => {
+  it('rejects the used token of a removed member', async () => {
     const { owner, property, token, user } = await setUpToken();
     await redeemToken(user, token);
     const { body: members } = await owner.api.get(`/properties/${property.id}/members`);

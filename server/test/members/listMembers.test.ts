@@ -26,7 +26,7 @@ describe('GET /properties/:id/members', () => {
     ]);
   });
 
-  it("gives a removed member's colorIndex to the next member and changes no other", async () => {
+  it("assigns a removed member's colorIndex to the next member and changes no other", async () => {
     const { server, owner, property } = await setUpProperty();
     const removedMember = createTestMember(server, property, 'viewer');
     const remainingMember = createTestMember(server, property, 'viewer');

@@ -31,7 +31,7 @@ describe('DELETE /members/:id for another member', () => {
     expect((await requestFeed(server, property)).status).toBe(404);
   });
 
-  it('gives the remaining members the feedReset notice', async () => {
+  it('adds the feedReset notice for the remaining members', async () => {
     const { server, owner, property, memberPath } = await setUpMember();
     const remainingMember = createTestMember(server, property, 'viewer');
 
@@ -104,7 +104,7 @@ describe("DELETE /members/:id for the caller's own membership", () => {
     expect((await requestFeed(server, property)).status).toBe(200);
   });
 
-  it('refuses the last owner', async () => {
+  it('rejects the last owner', async () => {
     const { owner } = await setUpMember();
 
     const { body } = await owner.api.delete(`/members/${owner.membershipId}`).expect(409);

@@ -16,7 +16,7 @@ describe('PUT /members/:id', () => {
     expect(body).toMatchObject({ userId: viewer.id, role: 'maintainer', colorIndex: 1 });
   });
 
-  it("changes the member's permissions at once", async () => {
+  it("changes the member's permissions on the next request", async () => {
     const { server, owner, property } = await setUpProperty();
     const maintainer = createTestMember(server, property, 'maintainer');
 
@@ -33,7 +33,7 @@ describe('PUT /members/:id', () => {
     expect((await changeRole(maintainer, maintainer, 'owner')).status).toBe(403);
   });
 
-  it('refuses to demote the last owner', async () => {
+  it('rejects demoting the last owner', async () => {
     const { owner } = await setUpProperty();
 
     const { body } = await changeRole(owner, owner, 'maintainer').expect(409);
@@ -79,7 +79,7 @@ describe('PUT /members/:id', () => {
     expect(await listInvites()).toMatchObject([{ id: keptInvite.id, status: 'pending' }]);
   });
 
-  it('refuses to make a user the owner of a 51st property', async () => {
+  it('rejects making a user the owner of a 51st property', async () => {
     const { server, owner, property } = await setUpProperty();
     const viewer = createTestMember(server, property, 'viewer');
     createOwnedProperties(server, viewer, 50);

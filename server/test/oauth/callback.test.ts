@@ -32,7 +32,7 @@ describe.each(OAUTH_PROVIDER_NAMES)('/auth/oauth/%s/callback', (providerName) =>
     expect(response.get('Location')).toBe(SERVER_ERROR_URL);
   });
 
-  it("logs the failure when the provider refuses the callback's code", async () => {
+  it("logs the failure when the provider rejects the callback's code", async () => {
     const { flow, server } = await setUpOAuth(providerName);
     const callback = await flow.obtainCallback();
     callback.parameters.code = 'unknown';

@@ -28,7 +28,7 @@ async function getInviteeAccess({ server, owner, property }: Fixture) {
   return { sessionCount, inviteStatus: body[0].status };
 }
 
-describe('a provider sign-in gives no session and accepts no invite', () => {
+describe('a provider sign-in creates no session and accepts no invite', () => {
   it('with a reused code', async () => {
     const fixture = await setUpOAuth('apple');
     const code = await fixture.flow.obtainCode();
@@ -98,7 +98,7 @@ describe('a provider sign-in gives no session and accepts no invite', () => {
     },
   );
 
-  it('with a foreign return URL', async () => {
+  it('with a return URL that is not allowed', async () => {
     const fixture = await setUpInvitee('apple');
 
     const response = await fixture.flow

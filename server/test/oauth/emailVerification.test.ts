@@ -12,7 +12,7 @@ async function setUpPendingSignIn(providerEmail?: string) {
 }
 
 describe('email verification after a provider sign-in', () => {
-  it('is required when the provider gives no address', async () => {
+  it('is required when the provider returns no address', async () => {
     const { result } = await setUpPendingSignIn();
 
     expect(result).toMatchObject({

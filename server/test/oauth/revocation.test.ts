@@ -22,7 +22,7 @@ describe('DELETE /account with a provider identity', () => {
     expect(mockApple.authorizedSubjects).not.toContain(PROVIDER_SUBJECT);
   });
 
-  it('revokes nothing when the deletion is refused', async () => {
+  it('revokes nothing when the deletion is rejected', async () => {
     const { flow, server, property, mockApple } = await setUpOAuth('apple', {
       email: 'ingrid@example.com',
     });

@@ -3,7 +3,7 @@ import { getRedirectUrl, OAuthFlow, setUpOAuth } from '../support/oauthFlow.js';
 import { startTestServer } from '../support/testServer.js';
 
 describe('GET /auth/oauth/:provider/start', () => {
-  it('gives the provider a callback URL under PUBLIC_URL', async () => {
+  it('sends the provider a callback URL under PUBLIC_URL', async () => {
     const { flow } = await setUpOAuth('google');
 
     const { searchParams } = getRedirectUrl(await flow.startAttempt());

@@ -115,7 +115,7 @@ describe('failure during an upload', () => {
     await expectStoredPhotoCount(server, 0);
   });
 
-  it('stores nothing when the property is deleted meanwhile', async () => {
+  it('stores nothing when the property is deleted concurrently', async () => {
     const { server, owner, property, postPhoto } = await setUpPhotos();
     runBeforeNextSave(server, async () => {
       await owner.api.delete(`/properties/${property.id}`).query({ confirmName: property.name });
@@ -126,7 +126,7 @@ describe('failure during an upload', () => {
     await expectStoredPhotoCount(server, 0);
   });
 
-  it('stores nothing when the uploader is demoted meanwhile', async () => {
+  it('stores nothing when the uploader is demoted concurrently', async () => {
     const { server, owner, property, postPhoto } = await setUpPhotos();
     const user = createTestMember(server, property, 'maintainer');
     runBeforeNextSave(server, () =>

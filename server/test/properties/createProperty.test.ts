@@ -51,7 +51,7 @@ describe('POST /properties', () => {
     ['an unknown time zone', { timezone: 'Europe/Geilo' }],
     ['a booking window of 4 months', { bookingWindowMonths: 4 }],
     ['an id that is not a UUID', { id: '../photos' }],
-  ])('rejects %s and saves nothing', async (_case, fields) => {
+  ])('rejects %s and saves nothing', async (_description, fields) => {
     const { user, request } = await setUpUser();
 
     const response = await user.api.post('/properties').send({ ...request, ...fields });

@@ -16,7 +16,7 @@ describe('POST /rotations/commit', () => {
     ]);
   });
 
-  it('returns the new preview and saves nothing if a week was taken meanwhile', async () => {
+  it('returns the new preview and saves nothing if a week was blocked after the preview', async () => {
     const { server, owner, property, request } = await setUpRotation();
     const staleWeeks = await previewWeeks(owner, request);
     const block = createTestStay(server, property);

@@ -37,7 +37,7 @@ describe('POST /rotations/preview', () => {
     },
   );
 
-  it('skips an occupied week without costing a turn', async () => {
+  it('skips an occupied week without advancing the turn', async () => {
     const { server, owner, coOwner, property, request } = await setUpRotation();
     const { id } = createTestStay(server, property);
 

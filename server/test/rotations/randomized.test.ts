@@ -13,7 +13,7 @@ import { startTestServer, type TestServer } from '../support/testServer.js';
 
 const FIRST_DATE = '2027-06-15';
 
-const scenarios = fc.record({
+const scenarioArbitrary = fc.record({
   startOffset: fc.nat(60),
   weekCount: fc.integer({ min: 1, max: 52 }),
   memberCount: fc.integer({ min: 1, max: 7 }),
@@ -21,7 +21,7 @@ const scenarios = fc.record({
   blocks: fc.array(fc.record({ offset: fc.nat(15), nightCount: fc.integer({ min: 1, max: 15 }) })),
 });
 
-type Scenario = typeof scenarios extends fc.Arbitrary<infer Value> ? Value : never;
+type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 type CommittedRotation = Awaited<ReturnType<typeof commitScenario>>;
 
 async function commitScenario(server: TestServer, scenario: Scenario) {
@@ -50,10 +50,10 @@ async function checkRotations(
   assertRotation: (rotation: CommittedRotation) => Promise<void> | void,
 ) {
   const server = await startTestServer();
-  const property = fc.asyncProperty(scenarios, async (scenario) =>
+  const invariant = fc.asyncProperty(scenarioArbitrary, async (scenario) =>
     assertRotation(await commitScenario(server, scenario)),
   );
-  await fc.assert(property, { seed: 8601, numRuns: 50 });
+  await fc.assert(invariant, { seed: 8601, numRuns: 50 });
 }
 
 describe('any committed rotation', () => {

@@ -58,7 +58,7 @@ describe('the booking window', () => {
     ['owner', 'booked', 422],
     ['maintainer', 'blocked', 422],
     ['maintainer', 'booked', 422],
-  ] as const)("answers the %s's %s stay beyond it with %i", async (role, kind, expectedStatus) => {
+  ] as const)("for the %s's %s stay beyond it returns %i", async (role, kind, expectedStatus) => {
     const { postStay } = await setUpCalendar(role);
 
     expect((await postStay({ ...BOOKING, kind, ...RANGE_BEYOND_WINDOW })).status).toBe(

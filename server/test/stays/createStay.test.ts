@@ -37,7 +37,7 @@ describe('POST /stays', () => {
     ['a date with a time', { endDate: '2027-07-14T00:00:00Z' }, 'validation_failed'],
     ['a booking without a guest', { kind: 'booked' }, 'guest_email_required'],
     ['a malformed guest address', { ...BOOKING, guestEmail: 'ole' }, 'validation_failed'],
-  ])('rejects %s and saves nothing', async (_case, fields, expectedCode) => {
+  ])('rejects %s and saves nothing', async (_description, fields, expectedCode) => {
     const { postStay, fetchStays } = await setUpCalendar();
 
     expect((await postStay(fields)).body.code).toBe(expectedCode);

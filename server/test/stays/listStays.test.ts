@@ -10,7 +10,7 @@ describe('GET /properties/:id/stays', () => {
     [{ from: '2027-06-01', to: '2027-07-02' }, ['1-5']],
     [{ from: '2027-07-06', to: '2027-07-07' }, ['5-10']],
     [{ from: '2027-07-10', to: '2027-07-20' }, []],
-  ])('answers %j with the stays %j', async (query, expectedTitles) => {
+  ])('for the query %j returns the stays %j', async (query, expectedTitles) => {
     const { seedStay, fetchStays } = await setUpCalendar();
     seedStay({ ...getJulyRange(20, 25), title: '20-25' });
     seedStay({ ...getJulyRange(1, 5), title: '1-5' });

@@ -13,7 +13,7 @@ describe('POST /stays/mark-available', () => {
       getJulyRange(10, 12),
       [{ ...getJulyRange(5, 10), version: 1 }],
     ],
-  ])('%s', async (_case, range, expectedStays) => {
+  ])('%s', async (_description, range, expectedStays) => {
     const { seedStay, markAvailable, fetchStays } = await setUpCalendar();
     seedStay(getJulyRange(5, 10));
 

@@ -66,7 +66,7 @@ describe('PUT /stays/:id', () => {
     ['shortening a stay in progress', RANGE_IN_PROGRESS, { endDate: '2027-07-01' }],
     ['correcting the note of a past stay', PAST_RANGE, { note: 'Corrected' }],
     ['renaming a stay beyond the window', RANGE_BEYOND_WINDOW, { title: 'Renamed' }],
-  ])('allows %s', async (_case, range, changes) => {
+  ])('allows %s', async (_description, range, changes) => {
     const { seedStay, putStay } = await setUpCalendar('maintainer');
 
     expect(await putStay(seedStay({ ...BOOKING, ...range }), changes)).toMatchObject({
@@ -80,7 +80,7 @@ describe('PUT /stays/:id', () => {
     ['the end beyond the window', { endDate: '2028-07-02' }, 'outside_booking_window'],
     ['the end onto the start', { endDate: '2027-07-10' }, 'invalid_date_range'],
     ['the end more than 731 nights ahead', { endDate: '2030-01-01' }, 'stay_too_long'],
-  ])('rejects moving %s', async (_case, changes, expectedCode) => {
+  ])('rejects moving %s', async (_description, changes, expectedCode) => {
     const { seedStay, putStay } = await setUpCalendar('maintainer');
 
     expect((await putStay(seedStay(), changes)).body.code).toBe(expectedCode);

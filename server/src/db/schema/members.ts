@@ -39,7 +39,7 @@ export const invites = sqliteTable(
     email: text().notNull(),
     role: text().$type<Role>().notNull(),
     status: text().$type<InviteStatus>().notNull(),
-    /** Null once cancelled. An accepted invite keeps it, so its link still leads the member in. */
+    /** Null once cancelled. An accepted invite keeps it, so its link still opens the property. */
     tokenHash: text().unique('invites_token_hash_unique'),
     tokenExpiresAt: timestamp(),
     invitedBy: text().references(() => users.id, { onDelete: 'set null' }),

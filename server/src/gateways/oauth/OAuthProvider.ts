@@ -2,7 +2,7 @@ export const OAUTH_PROVIDER_NAMES = ['apple', 'google', 'facebook'] as const;
 
 export type OAuthProviderName = (typeof OAUTH_PROVIDER_NAMES)[number];
 
-/** The values that tie a provider's callback to the authorization request that caused it. */
+/** The values that bind a provider's callback to the authorization request that caused it. */
 export interface AuthorizationRequest {
   callbackUrl: string;
   state: string;

@@ -59,7 +59,7 @@ export function convertToZone(time: CalendarTime, zone: TimeZone, elapsedMs = 0)
 }
 
 /**
- * Returns the day that `time` stands for in an all-day event. A UTC time is midnight in the
+ * Returns the day that `time` represents in an all-day event. A UTC time is midnight in the
  * author's zone, which is the zone of the property or else within 12 hours of UTC.
  */
 export function getAllDayDate(time: CalendarTime, propertyZone: TimeZone): number {

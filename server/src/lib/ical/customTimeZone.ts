@@ -23,9 +23,10 @@ export function createCustomTimeZone(
   if (observances.length > MAX_OBSERVANCES) return null;
   const transitions: Transition[] = [];
   for (const observance of observances) {
-    const added = readTransitions(observance, expander);
-    if (!added || transitions.length + added.length > MAX_TRANSITIONS) return null;
-    transitions.push(...added);
+    const addedTransitions = readTransitions(observance, expander);
+    if (!addedTransitions) return null;
+    if (transitions.length + addedTransitions.length > MAX_TRANSITIONS) return null;
+    transitions.push(...addedTransitions);
   }
   const [earliest] = transitions.sort((a, b) => a.epochMs - b.epochMs);
   if (!earliest) return null;

@@ -74,8 +74,9 @@ export function parsePeriod(lines: PeriodLines, resolveZone: TimeZoneResolver): 
   const duration = lines.end
     ? measureDuration(start, parseCalendarTime(lines.end, resolveZone))
     : parseDuration(start, lines.duration?.value ?? '');
-  if (!duration || !isWithinBounds(start.wallMs + duration.wallMs + duration.elapsedMs))
+  if (!duration || !isWithinBounds(start.wallMs + duration.wallMs + duration.elapsedMs)) {
     return null;
+  }
   return { start, duration };
 }
 

@@ -47,7 +47,7 @@ export function expandSeries(
   const removedDays = new Set([...excludedDays, ...overriddenDays]);
 
   const endMs = getLastStartBefore(windowEndDate, series);
-  // One start more than can remain shows that the series is too long.
+  // One extra start time is enough to detect that the series exceeds maxCount.
   const startTimes = expandRule(series, expander, endMs, maxCount + removedDays.size + 1);
   if (typeof startTimes === 'string') return startTimes;
 

@@ -40,13 +40,14 @@ export async function parseCalendar(
     const maxCount = LIMITS.importEventCount - calendarEvents.length - laterEventCount;
     const options = { groups, resolveZone, expander, windowEndDate, maxCount };
     const details = resolveDetails(event, options);
-    for (const resolved of resolveEvent(event, options))
+    for (const resolved of resolveEvent(event, options)) {
       calendarEvents.push({ details, ...resolved });
+    }
   });
   return calendarEvents;
 }
 
-/** Yields to the event loop between items, so that a costly file does not delay other requests. */
+/** Yields to the event loop between items, so that a slow parse does not block other requests. */
 async function runInTimeSlices<Item>(
   items: Item[],
   processItem: (item: Item, index: number) => void,

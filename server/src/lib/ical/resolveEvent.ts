@@ -10,7 +10,7 @@ import { expandSeries, isRecurring } from './expandSeries.js';
 import type { RuleExpander } from './RuleExpander.js';
 import { readOverriddenDay } from './seriesDates.js';
 
-/** An event or occurrence: its nights, or the reason why the file alone rules it out. */
+/** An event or occurrence: its nights, or the reason for its rejection during parsing. */
 export type ResolvedEvent =
   | { reason: null; range: DateRange; importUid: string | null }
   | { reason: ImportReason; range: DateRange | null };
@@ -60,8 +60,9 @@ function resolveSeries(
   options: ResolveOptions,
 ): ResolvedEvent[] {
   const { range } = series;
-  if (range.startDate >= options.windowEndDate)
+  if (range.startDate >= options.windowEndDate) {
     return [{ reason: 'outside_booking_window', range }];
+  }
   const overrides = options.groups.listOverrides(uid);
   const pairCount = options.groups.listMasters(uid).length * overrides.length;
   if (pairCount > MAX_SERIES_OVERRIDE_PAIRS) return [{ reason: 'invalid_recurrence', range }];

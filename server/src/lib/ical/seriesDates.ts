@@ -73,15 +73,18 @@ function parseAddedPeriod(
   series: DatedEvent,
 ): EventPeriod | null {
   const [start, suffix = null] = value.split('/').map((part) => ({ value: part, parameters }));
-  const [end, duration] = /P/i.test(suffix?.value ?? '') ? [null, suffix] : [suffix, null];
-  const added = start && parsePeriod({ start, end, duration }, createSeriesZoneResolver(series));
-  if (!added) return null;
+  const isDuration = /P/i.test(suffix?.value ?? '');
+  const end = isDuration ? null : suffix;
+  const duration = isDuration ? suffix : null;
+  const addedPeriod =
+    start && parsePeriod({ start, end, duration }, createSeriesZoneResolver(series));
+  if (!addedPeriod) return null;
 
   const { period } = series;
-  if (added.duration || !(added.start.isDate || period.start.isDate)) {
-    const wallMs = convertToZone(added.start, period.start.zone);
-    return movePeriod({ ...period, duration: added.duration ?? period.duration }, wallMs);
+  if (addedPeriod.duration || !(addedPeriod.start.isDate || period.start.isDate)) {
+    const wallMs = convertToZone(addedPeriod.start, period.start.zone);
+    return movePeriod({ ...period, duration: addedPeriod.duration ?? period.duration }, wallMs);
   }
   const timeOfDay = period.start.wallMs - getStartOfDay(period.start.wallMs);
-  return movePeriod(period, getOccurrenceDay(added.start, series) + timeOfDay);
+  return movePeriod(period, getOccurrenceDay(addedPeriod.start, series) + timeOfDay);
 }

@@ -71,7 +71,7 @@ function collectEvents(sections: Section[]): Component[] {
       event = addLines(isCancellation ? ['STATUS:CANCELLED', ...lines] : lines);
       events.push(event);
     } else if (delimiter === 'END:VEVENT') {
-      // An event whose BEGIN line is damaged is still listed, as invalid.
+      // An event whose BEGIN line is malformed is still listed, as invalid.
       if (!event) events.push(new Map());
       event = null;
     } else if (event && delimiter.startsWith('END:')) {

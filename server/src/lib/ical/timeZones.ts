@@ -33,7 +33,8 @@ export function createTimeZoneResolver(
 
   return (tzid = propertyTimezone) => {
     const cachedZone = zonesByTzid.get(tzid);
-    if (cachedZone || zonesByTzid.size > MAX_TIME_ZONES) return cachedZone ?? propertyZone;
+    if (cachedZone) return cachedZone;
+    if (zonesByTzid.size > MAX_TIME_ZONES) return propertyZone;
     const zone =
       findNamedTimeZone(tzid.trim()) ??
       createCustomTimeZone(observancesByTzid.get(tzid) ?? [], expander) ??

@@ -5,13 +5,13 @@ import { createUser } from '../../src/services/users.js';
 
 export const SEED_PASSWORD = 'solbakken';
 
-export type PersonName = 'ingrid' | 'jonas' | 'maja' | 'ole';
-export type People = Record<PersonName, UserRow>;
+export type SeedUserName = 'ingrid' | 'jonas' | 'maja' | 'ole';
+export type SeedUsers = Record<SeedUserName, UserRow>;
 
-export async function seedPeople(context: AppContext): Promise<People> {
+export async function seedUsers(context: AppContext): Promise<SeedUsers> {
   const passwordHash = await hashPassword(SEED_PASSWORD);
 
-  function seedPerson(name: PersonName, displayName: string): UserRow {
+  function seedUser(name: SeedUserName, displayName: string): UserRow {
     return createUser(context, {
       email: `${name}@example.com`,
       displayName,
@@ -21,9 +21,9 @@ export async function seedPeople(context: AppContext): Promise<People> {
   }
 
   return {
-    ingrid: seedPerson('ingrid', 'Ingrid Berg'),
-    jonas: seedPerson('jonas', 'Jonas Berg'),
-    maja: seedPerson('maja', 'Maja Lund'),
-    ole: seedPerson('ole', 'Ole Dahl'),
+    ingrid: seedUser('ingrid', 'Ingrid Berg'),
+    jonas: seedUser('jonas', 'Jonas Berg'),
+    maja: seedUser('maja', 'Maja Lund'),
+    ole: seedUser('ole', 'Ole Dahl'),
   };
 }
