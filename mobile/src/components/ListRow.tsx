@@ -17,6 +17,8 @@ interface ListRowProps extends AccessibilityProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   chevron?: boolean;
+  /** Makes the row a disclosure button, with a chevron that shows the state. */
+  expanded?: boolean;
   onPress?: () => void;
   disabled?: boolean;
 }
@@ -31,6 +33,7 @@ export function ListRow({
   leading,
   trailing,
   chevron,
+  expanded,
   onPress,
   disabled,
   ...accessibilityProps
@@ -55,6 +58,9 @@ export function ListRow({
       )}
       {trailing}
       {chevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {expanded !== undefined && (
+        <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
+      )}
     </>
   );
   if (!onPress) {
@@ -66,6 +72,7 @@ export function ListRow({
   }
   return (
     <Touchable
+      aria-expanded={expanded}
       onPress={() => onPress()}
       disabled={disabled}
       style={styles.row}

@@ -1,11 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Icon } from './Icon';
+import type { ReactElement } from 'react';
+import { CheckIcon } from './CheckIcon';
 import { ListRow } from './ListRow';
 
 interface OptionRowProps {
   title: string;
   subtitle?: string;
-  leading?: ReactNode;
   selected: boolean;
   onPress: () => void;
   disabled?: boolean;
@@ -17,13 +16,7 @@ export function OptionRow({ selected, ...rowProps }: OptionRowProps): ReactEleme
     <ListRow
       role="radio"
       aria-checked={selected}
-      trailing={
-        <Icon
-          name={selected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          color={selected ? 'accent' : 'textSecondary'}
-        />
-      }
+      trailing={<CheckIcon checked={selected} />}
       {...rowProps}
     />
   );

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Role } from '../api/generated';
 import { playSelectionHaptic } from '../lib/haptics';
+import { OptionGroup } from './OptionGroup';
 import { OptionRow } from './OptionRow';
-import { RowGroup } from './RowGroup';
 
 /** In ascending order of permissions, because each description extends the previous one. */
 const ROLES: Role[] = ['viewer', 'maintainer', 'owner'];
@@ -25,19 +24,17 @@ export function RolePicker({ value, onChange, disabled }: RolePickerProps): Reac
   }
 
   return (
-    <View role="radiogroup" aria-label={t('members.role')}>
-      <RowGroup>
-        {ROLES.map((role) => (
-          <OptionRow
-            key={role}
-            title={t(`common.roles.${role}`)}
-            subtitle={t(`members.roleDescriptions.${role}`)}
-            selected={role === value}
-            disabled={disabled}
-            onPress={() => selectRole(role)}
-          />
-        ))}
-      </RowGroup>
-    </View>
+    <OptionGroup label={t('members.role')}>
+      {ROLES.map((role) => (
+        <OptionRow
+          key={role}
+          title={t(`common.roles.${role}`)}
+          subtitle={t(`members.roleDescriptions.${role}`)}
+          selected={role === value}
+          disabled={disabled}
+          onPress={() => selectRole(role)}
+        />
+      ))}
+    </OptionGroup>
   );
 }

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../store/palette';
 import { radii, spacing } from '../theme';
 import { RowGroup } from './RowGroup';
+import { Skeleton } from './Skeleton';
 
 export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <Skeleton>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
@@ -21,7 +20,7 @@ export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }): ReactElem
           </View>
         ))}
       </RowGroup>
-    </View>
+    </Skeleton>
   );
 }
 

@@ -5,9 +5,9 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { acceptPendingInvites, redeemInvite, type RedeemInviteRequest } from '../api/generated';
 import { queries } from '../api/queries';
+import { subscribeToForeground } from '../lib/appState';
 import { useInviteLink } from '../store/inviteLink';
 import { useAppNavigation } from './useAppNavigation';
 import { useIsOnline } from './useIsOnline';
@@ -44,10 +44,7 @@ export function useAcceptPendingInvites(): () => void {
   useEffect(() => {
     if (!isOnline) return;
     acceptInvites();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') acceptInvites();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(acceptInvites);
   }, [acceptInvites, isOnline]);
 
   return acceptInvites;

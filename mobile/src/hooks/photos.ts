@@ -6,6 +6,7 @@ import {
   type Photo,
   type UpdatePhotoRequest,
 } from '../api/generated';
+import { invalidateProperty } from '../api/propertyCache';
 import { queries } from '../api/queries';
 import { postFormData } from '../api/upload';
 import { resizeImage, type PickedImage } from '../lib/resizeImage';
@@ -41,10 +42,7 @@ function usePhotoMutation<Variables, Result>(
       );
     },
     // A failure can mean that another member changed the photos, so it refetches too.
-    onSettled: () => {
-      void queryClient.invalidateQueries({ queryKey });
-      void queryClient.invalidateQueries({ queryKey: queries.properties().queryKey });
-    },
+    onSettled: () => invalidateProperty(queryClient, propertyId),
   });
 }
 

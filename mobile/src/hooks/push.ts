@@ -2,12 +2,11 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type QueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { updateNotifications, type PropertyReference } from '../api/generated';
-import { queries } from '../api/queries';
+import { invalidateProperty, updateCachedMembership } from '../api/propertyCache';
 import type { PushPermission } from '../gateways/PushGateway';
 import { useGateways } from '../store/gateways';
 import { useToast } from '../store/toast';
@@ -42,18 +41,6 @@ export function useRequestPushPermission(): () => Promise<PushPermission> {
   };
 }
 
-function storePushEnabled(queryClient: QueryClient, id: string, pushEnabled: boolean): void {
-  const listKey = queries.properties().queryKey;
-  const detailKey = queries.property(id).queryKey;
-  queryClient.setQueryData(listKey, (properties) =>
-    properties?.map((property) => (property.id === id ? { ...property, pushEnabled } : property)),
-  );
-  queryClient.setQueryData(detailKey, (property) => property && { ...property, pushEnabled });
-  // Invalidation also cancels a response that was requested before the write.
-  void queryClient.invalidateQueries({ queryKey: listKey });
-  void queryClient.invalidateQueries({ queryKey: detailKey });
-}
-
 /**
  * The mutation's variable is `pushEnabled`. It is saved even if the user denies the permission, so
  * that granting it in the system settings is the only step left.
@@ -74,7 +61,9 @@ export function useSetPushEnabled({
       return { isEffective };
     },
     onSuccess: ({ isEffective }, pushEnabled) => {
-      storePushEnabled(queryClient, id, pushEnabled);
+      updateCachedMembership(queryClient, id, () => ({ pushEnabled }));
+      // Invalidation also cancels a response that was requested before the write.
+      invalidateProperty(queryClient, id);
       dismissOffer();
       if (!isEffective) return;
       showSuccess(t(pushEnabled ? 'push.enabled' : 'push.disabled', { property: name }));

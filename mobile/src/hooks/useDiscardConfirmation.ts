@@ -16,14 +16,17 @@ export function useDiscardDialog(): () => Promise<boolean> {
     });
 }
 
-/** Asks before the screen closes by button, swipe or Android's back button. */
-export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
+/** While `isEnabled`, closing the screen by button or swipe waits for `confirmExit` to resolve to true. */
+export function useExitConfirmation(isEnabled: boolean, confirmExit: () => Promise<boolean>): void {
   const navigation = useNavigation();
-  const confirmDiscard = useDiscardDialog();
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => {
+  usePreventRemove(isEnabled, ({ data }) => {
+    void confirmExit().then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });
+}
+
+export function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
+  useExitConfirmation(hasUnsavedChanges, useDiscardDialog());
 }

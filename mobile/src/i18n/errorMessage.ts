@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { classifyFailure } from '../api/failure';
+import { BYTES_PER_MEGABYTE } from '../lib/limits';
 import { getStayLabel } from '../lib/stayLabels';
 import type { Formatter } from './formatter';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 
 export function getErrorMessage(error: unknown, t: TFunction, formatter: Formatter): string {

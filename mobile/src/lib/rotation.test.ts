@@ -1,11 +1,5 @@
 import type { RotationWeek, Stay } from '../api/generated';
-import {
-  isAlreadyBooked,
-  moveUserId,
-  rankMembers,
-  selectParticipants,
-  type RotationMember,
-} from './rotation';
+import { isAlreadyBooked, rankMembers, selectParticipants, type RotationMember } from './rotation';
 
 const ingrid = { userId: 'ingrid', displayName: 'Ingrid', role: 'owner' } as RotationMember;
 const ole = { userId: 'ole', displayName: 'Ole', role: 'viewer' } as RotationMember;
@@ -37,13 +31,6 @@ describe('selectParticipants', () => {
   test('drops a user who is no longer a member', () => {
     expect(selectParticipants([ingrid, ole], ['ole', 'removed', 'ingrid'])).toEqual([ole, ingrid]);
   });
-});
-
-test.each([
-  [0, ['b', 'a', 'c']],
-  [2, ['a', 'c', 'b']],
-])('moveUserId moves an id to index %i', (targetIndex, expectedIds) => {
-  expect(moveUserId(['a', 'b', 'c'], 'b', targetIndex)).toEqual(expectedIds);
 });
 
 describe('isAlreadyBooked', () => {

@@ -1,10 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import { subYears } from 'date-fns/subYears';
 import type { Member, RotationWeek, Stay } from '../api/generated';
-import { zPreviewRotationRequest } from '../api/generated/zod.gen';
 import { areOverlapping, countNights, formatIsoDate, type DateRange } from './dates';
-
-export const MAX_WEEK_COUNT = zPreviewRotationRequest.shape.weekCount.maxValue ?? Infinity;
 
 export interface RotationMember extends Member {
   /** The member's booked nights in the twelve months before today. */
@@ -39,11 +36,6 @@ export function selectParticipants(
 ): RotationMember[] {
   if (!userIds) return members.filter((member) => member.role === 'owner');
   return userIds.flatMap((userId) => members.filter((member) => member.userId === userId));
-}
-
-export function moveUserId(userIds: string[], userId: string, targetIndex: number): string[] {
-  const otherIds = userIds.filter((otherId) => otherId !== userId);
-  return [...otherIds.slice(0, targetIndex), userId, ...otherIds.slice(targetIndex)];
 }
 
 export function getAssignedWeeks(weeks: RotationWeek[]): RotationWeek[] {

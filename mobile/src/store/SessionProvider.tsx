@@ -6,10 +6,10 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AppState } from 'react-native';
 import { onSessionRejected, setSessionToken } from '../api/client';
 import type { Session, User } from '../api/generated';
 import { changeLanguage } from '../i18n/i18n';
+import { subscribeToForeground } from '../lib/appState';
 import { deleteAccountData } from '../offline/accountStorage';
 import { useGateways } from './gateways';
 import { SessionContext, type SessionStore } from './session';
@@ -67,10 +67,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
 
     restoreSession();
     // iOS can launch the app in the background while the keychain is locked.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') restoreSession();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(restoreSession);
   }, [user, tokenStorage, applySession]);
 
   useEffect(

@@ -2,14 +2,21 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { VerticalGradient } from '../../components/VerticalGradient';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getDeviceDate, getMonth } from '../../lib/dates';
+import { useColors } from '../../store/palette';
 import { spacing } from '../../theme';
-import { FooterGradient } from './FooterGradient';
 import { PillButton } from './Pill';
 
 /** The space that the floating pills need above the bottom inset. */
 export const FOOTER_HEIGHT = 80;
+
+/** Fades out the content that scrolls behind the buttons. */
+const GRADIENT_STOPS = [
+  { offset: 0, opacity: 0 },
+  { offset: 0.3, opacity: 1 },
+];
 
 interface CalendarFooterProps {
   propertyId: string;
@@ -22,12 +29,17 @@ export const CalendarFooter = memo(function CalendarFooter({
 }: CalendarFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <View
       style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.xs }]}
     >
-      <FooterGradient />
+      <VerticalGradient
+        color={colors.background}
+        stops={GRADIENT_STOPS}
+        style={StyleSheet.absoluteFill}
+      />
       <PillButton
         label={t('calendar.today')}
         onPress={() => onMonthChange(getMonth(getDeviceDate()))}

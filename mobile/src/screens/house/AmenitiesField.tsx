@@ -7,9 +7,10 @@ import { FormTextField } from '../../components/FormTextField';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
+import { toggleItem } from '../../lib/arrays';
 import { playSelectionHaptic } from '../../lib/haptics';
 import { addAmenity, getAmenityLabel, SUGGESTED_AMENITIES } from '../../lib/houseFacts';
-import { MAX_AMENITY_COUNT } from '../../lib/houseLimits';
+import { MAX_AMENITY_COUNT } from '../../lib/limits';
 import { spacing } from '../../theme';
 import type { FactsForm } from './factsForm';
 
@@ -25,14 +26,6 @@ export function AmenitiesField({ form }: { form: FactsForm }): ReactElement {
     playSelectionHaptic();
     form.setValue('amenities', nextAmenities, { shouldDirty: true });
     setOptions(new Set([...options, ...nextAmenities]));
-  }
-
-  function toggleAmenity(amenity: string): void {
-    setAmenities(
-      amenities.includes(amenity)
-        ? amenities.filter((other) => other !== amenity)
-        : [...amenities, amenity],
-    );
   }
 
   async function addCustomAmenity(): Promise<void> {
@@ -54,7 +47,7 @@ export function AmenitiesField({ form }: { form: FactsForm }): ReactElement {
             label={getAmenityLabel(amenity, t)}
             selected={amenities.includes(amenity)}
             disabled={isAtLimit && !amenities.includes(amenity)}
-            onPress={() => toggleAmenity(amenity)}
+            onPress={() => setAmenities(toggleItem(amenities, amenity))}
           />
         ))}
         {!isInputVisible && (

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Property } from '../../api/generated';
-import { Icon } from '../../components/Icon';
+import { CheckIcon } from '../../components/CheckIcon';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import { useChecklist } from '../../hooks/useChecklist';
+import { toggleItem } from '../../lib/arrays';
 import { parseChecklist } from '../../lib/checklist';
 import { playSelectionHaptic } from '../../lib/haptics';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
@@ -26,13 +27,9 @@ export function ChecklistCard({ property, name }: ChecklistCardProps): ReactElem
   // The stored ids can include lines that have since been edited or removed.
   const checkedIds = checklist.checkedIds.filter((id) => itemIds.includes(id));
 
-  function toggleItem(itemId: string): void {
+  function toggleChecked(itemId: string): void {
     playSelectionHaptic();
-    checklist.saveCheckedIds(
-      checkedIds.includes(itemId)
-        ? checkedIds.filter((id) => id !== itemId)
-        : [...checkedIds, itemId],
-    );
+    checklist.saveCheckedIds(toggleItem(checkedIds, itemId));
   }
 
   return (
@@ -44,7 +41,7 @@ export function ChecklistCard({ property, name }: ChecklistCardProps): ReactElem
               key={id}
               text={text}
               isChecked={checkedIds.includes(id)}
-              onToggle={() => toggleItem(id)}
+              onToggle={() => toggleChecked(id)}
             />
           ) : (
             <Text key={id} selectable style={styles.paragraph}>
@@ -95,11 +92,7 @@ function ChecklistItem({ text, isChecked, onToggle }: ChecklistItemProps): React
       onLongPress={() => undefined}
       style={styles.item}
     >
-      <Icon
-        name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isChecked ? 'success' : 'textSecondary'}
-      />
+      <CheckIcon checked={isChecked} checkedColor="success" />
       <Text selectable color={isChecked ? 'textSecondary' : 'text'} style={styles.label}>
         {text}
       </Text>

@@ -9,7 +9,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { TextButton } from '../../components/TextButton';
 import { useHouseSectionEditor } from '../../hooks/useHouseSectionEditor';
-import { MAX_CONTACT_COUNT } from '../../lib/houseLimits';
+import { MAX_CONTACT_COUNT } from '../../lib/limits';
 import type { AppScreenProps } from '../../navigation/routes';
 import { BLANK_CONTACT, selectContacts, useContactsForm, type ContactsForm } from './contactsForm';
 import { SectionForm } from './SectionForm';

@@ -5,7 +5,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { StepperRow } from '../../components/StepperRow';
-import { MAX_ROOM_COUNT } from '../../lib/houseLimits';
+import { MAX_ROOM_COUNT } from '../../lib/limits';
 import { AmenitiesField } from './AmenitiesField';
 import type { FactsForm } from './factsForm';
 import { HeatingField } from './HeatingField';

@@ -6,8 +6,8 @@ import { Divider } from '../../components/Divider';
 import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
 import { ModalSheet } from '../../components/ModalSheet';
+import { OptionGroup } from '../../components/OptionGroup';
 import { OptionRow } from '../../components/OptionRow';
-import { RowGroup } from '../../components/RowGroup';
 import { SheetContent } from '../../components/SheetContent';
 import { SheetHeader } from '../../components/SheetHeader';
 import { playSelectionHaptic } from '../../lib/haptics';
@@ -64,7 +64,7 @@ export function HeatingField({ form }: { form: FactsForm }): ReactElement {
         <ModalSheet label={title} onClose={() => setIsSheetOpen(false)}>
           <SheetContent>
             <SheetHeader title={title} onClose={() => setIsSheetOpen(false)} />
-            <RowGroup>
+            <OptionGroup label={title}>
               {OPTIONS.map((value) => (
                 <OptionRow
                   key={value}
@@ -80,7 +80,7 @@ export function HeatingField({ form }: { form: FactsForm }): ReactElement {
                   selectOption({ value: isCustom ? heating : NOT_SET, isCustom: true })
                 }
               />
-            </RowGroup>
+            </OptionGroup>
           </SheetContent>
         </ModalSheet>
       )}

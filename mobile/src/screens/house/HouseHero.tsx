@@ -1,16 +1,23 @@
-import { useId, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { Property } from '../../api/generated';
 import { CabinIllustration } from '../../components/CabinIllustration';
 import { OverlayLabel } from '../../components/OverlayLabel';
+import { VerticalGradient } from '../../components/VerticalGradient';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getCoverScene } from '../../lib/scenes';
 import { useColors } from '../../store/palette';
 import { fixedColors, spacing } from '../../theme';
 import { PhotoPager } from './PhotoPager';
+
+/** Darkens the top of the image, so that the light status bar is legible on a bright sky. */
+const SCRIM_STOPS = [
+  { offset: 0, opacity: 0.55 },
+  { offset: 0.7, opacity: 0.1 },
+  { offset: 1, opacity: 0 },
+];
 
 interface HouseHeroProps {
   property: Property;
@@ -21,6 +28,7 @@ export function HouseHero({ property, height }: HouseHeroProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const [pageIndex, setPageIndex] = useState(0);
   const { id: propertyId, photos } = property;
   const photoCount = photos.length;
@@ -41,7 +49,11 @@ export function HouseHero({ property, height }: HouseHeroProps): ReactElement {
           }
         />
       )}
-      <StatusBarScrim />
+      <VerticalGradient
+        color={fixedColors.black}
+        stops={SCRIM_STOPS}
+        style={[styles.scrim, { height: insets.top * 2 }]}
+      />
       <View style={styles.labels}>
         {!!caption && <OverlayLabel text={caption} style={styles.caption} />}
         {photoCount > 1 && (
@@ -55,28 +67,8 @@ export function HouseHero({ property, height }: HouseHeroProps): ReactElement {
   );
 }
 
-/** Darkens the top of the image, so that the light status bar is legible on a bright sky. */
-function StatusBarScrim(): ReactElement {
-  const insets = useSafeAreaInsets();
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={[styles.scrim, { height: insets.top * 2 }]}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={fixedColors.black} stopOpacity={0.55} />
-            <Stop offset="0.7" stopColor={fixedColors.black} stopOpacity={0.1} />
-            <Stop offset="1" stopColor={fixedColors.black} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0 },
   labels: {
     position: 'absolute',
     left: spacing.lg,

@@ -12,7 +12,7 @@ import { TextButton } from '../../components/TextButton';
 import { useImagePicker } from '../../hooks/useImagePicker';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { UploadQueue } from '../../hooks/useUploadQueue';
-import { MAX_PHOTO_COUNT } from '../../lib/houseLimits';
+import { MAX_PHOTO_COUNT } from '../../lib/limits';
 import { useGateways } from '../../store/gateways';
 import { PhotoList } from './PhotoList';
 import { UploadRow } from './UploadRow';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PropertySummary } from '../../api/generated';
 import { CabinIllustration } from '../../components/CabinIllustration';
 import { Card } from '../../components/Card';
 import { PhotoImage } from '../../components/PhotoImage';
 import { RoleBadge } from '../../components/RoleBadge';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getCoverScene } from '../../lib/scenes';
@@ -48,10 +48,9 @@ export function PropertyCard({ property, onPress }: PropertyCardProps): ReactEle
 }
 
 export function PropertyCardSkeleton(): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <Skeleton>
       <Card>
         <View style={styles.cover} />
         <View style={styles.details}>
@@ -59,7 +58,7 @@ export function PropertyCardSkeleton(): ReactElement {
           <View style={[styles.skeletonLine, styles.skeletonStatus]} />
         </View>
       </Card>
-    </View>
+    </Skeleton>
   );
 }
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Property } from '../../api/generated';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
 import { MonthCalendar } from '../../components/month/MonthCalendar';
@@ -37,17 +36,10 @@ export function ArrivalField({ property, value, onChange }: ArrivalFieldProps): 
       {value ? (
         <Card>
           <ListRow
-            aria-expanded={isExpanded}
+            expanded={isExpanded}
             leading={<IconDisc icon="calendar-outline" />}
             title={capitalizeText(formatDate(value, 'weekdayDayMonthYear'))}
             subtitle={t('rotation.changeover', { weekday: formatDate(value, 'weekday') })}
-            trailing={
-              <Icon
-                name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                size={18}
-                color="textSecondary"
-              />
-            }
             onPress={() => setIsExpanded(!isExpanded)}
           />
         </Card>

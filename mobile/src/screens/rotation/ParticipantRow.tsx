@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
+import { CheckIcon } from '../../components/CheckIcon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { RotationMember } from '../../lib/rotation';
@@ -25,11 +25,7 @@ export function ParticipantRow({
   return (
     <View style={styles.row}>
       <Touchable role="checkbox" aria-checked={isIncluded} onPress={onToggle} style={styles.toggle}>
-        <Icon
-          name={isIncluded ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          color={isIncluded ? 'accent' : 'textSecondary'}
-        />
+        <CheckIcon checked={isIncluded} />
         <Avatar name={member.displayName} colorIndex={member.colorIndex} size={32} />
         <View style={styles.labels}>
           <Text weight="medium" numberOfLines={2}>

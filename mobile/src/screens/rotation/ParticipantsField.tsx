@@ -4,8 +4,9 @@ import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineError';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { moveItem, toggleItem } from '../../lib/arrays';
 import { playSelectionHaptic } from '../../lib/haptics';
-import { moveUserId, type RotationMember } from '../../lib/rotation';
+import type { RotationMember } from '../../lib/rotation';
 import { ParticipantRow } from './ParticipantRow';
 
 interface ParticipantsFieldProps {
@@ -37,21 +38,21 @@ export function ParticipantsField({
             key={member.userId}
             member={member}
             isIncluded
-            onToggle={() => changeUserIds(userIds.filter((userId) => userId !== member.userId))}
+            onToggle={() => changeUserIds(toggleItem(userIds, member.userId))}
           >
             <IconButton
               icon="arrow-up"
               variant="raised"
               label={t('rotation.order.moveUp', { name: member.displayName })}
               disabled={index === 0}
-              onPress={() => changeUserIds(moveUserId(userIds, member.userId, index - 1))}
+              onPress={() => changeUserIds(moveItem(userIds, member.userId, index - 1))}
             />
             <IconButton
               icon="arrow-down"
               variant="raised"
               label={t('rotation.order.moveDown', { name: member.displayName })}
               disabled={index === participants.length - 1}
-              onPress={() => changeUserIds(moveUserId(userIds, member.userId, index + 1))}
+              onPress={() => changeUserIds(moveItem(userIds, member.userId, index + 1))}
             />
           </ParticipantRow>
         ))}
@@ -60,7 +61,7 @@ export function ParticipantsField({
             key={member.userId}
             member={member}
             isIncluded={false}
-            onToggle={() => changeUserIds([...userIds, member.userId])}
+            onToggle={() => changeUserIds(toggleItem(userIds, member.userId))}
           />
         ))}
       </RowGroup>

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StepperRow } from '../../components/StepperRow';
-import { MAX_WEEK_COUNT } from '../../lib/rotation';
+import { MAX_WEEK_COUNT } from '../../lib/limits';
 
 const PRESET_WEEK_COUNTS = [6, 12, 26, MAX_WEEK_COUNT];
 

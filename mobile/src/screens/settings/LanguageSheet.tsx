@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Locale } from '../../api/generated';
 import { zLocale } from '../../api/generated/zod.gen';
 import { ModalSheet } from '../../components/ModalSheet';
+import { OptionGroup } from '../../components/OptionGroup';
 import { OptionRow } from '../../components/OptionRow';
-import { RowGroup } from '../../components/RowGroup';
 import { SheetContent } from '../../components/SheetContent';
 import { SheetHeader } from '../../components/SheetHeader';
 import { languages } from '../../i18n/languages';
@@ -29,18 +28,16 @@ export function LanguageSheet({ value, onChange, onClose }: LanguageSheetProps):
     <ModalSheet label={title} onClose={onClose}>
       <SheetContent>
         <SheetHeader title={title} onClose={onClose} />
-        <View role="radiogroup" aria-label={title}>
-          <RowGroup>
-            {zLocale.options.map((locale) => (
-              <OptionRow
-                key={locale}
-                title={languages[locale].name}
-                selected={locale === value}
-                onPress={() => selectLocale(locale)}
-              />
-            ))}
-          </RowGroup>
-        </View>
+        <OptionGroup label={title}>
+          {zLocale.options.map((locale) => (
+            <OptionRow
+              key={locale}
+              title={languages[locale].name}
+              selected={locale === value}
+              onPress={() => selectLocale(locale)}
+            />
+          ))}
+        </OptionGroup>
       </SheetContent>
     </ModalSheet>
   );

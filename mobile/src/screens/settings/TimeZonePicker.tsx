@@ -1,12 +1,12 @@
 import { getCalendars } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import type { Locale } from '../../api/generated';
 import { Card } from '../../components/Card';
 import { Hint } from '../../components/Hint';
+import { OptionGroup } from '../../components/OptionGroup';
 import { OptionRow } from '../../components/OptionRow';
-import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { getCurrentLocale } from '../../i18n/i18n';
@@ -81,19 +81,17 @@ export function TimeZonePicker({ value, onChange }: TimeZonePickerProps): ReactE
       {options.length === 0 ? (
         <Hint>{t('settings.timeZone.noResults')}</Hint>
       ) : (
-        <View role="radiogroup" aria-label={t('settings.timeZone.title')}>
-          <RowGroup>
-            {options.slice(0, MAX_RESULT_COUNT).map(({ name, country, cities }) => (
-              <OptionRow
-                key={name}
-                title={country}
-                subtitle={cities}
-                selected={name === selectedName}
-                onPress={() => selectTimeZone(name)}
-              />
-            ))}
-          </RowGroup>
-        </View>
+        <OptionGroup label={t('settings.timeZone.title')}>
+          {options.slice(0, MAX_RESULT_COUNT).map(({ name, country, cities }) => (
+            <OptionRow
+              key={name}
+              title={country}
+              subtitle={cities}
+              selected={name === selectedName}
+              onPress={() => selectTimeZone(name)}
+            />
+          ))}
+        </OptionGroup>
       )}
       {options.length > MAX_RESULT_COUNT && <Hint>{t('settings.timeZone.moreResults')}</Hint>}
     </Section>

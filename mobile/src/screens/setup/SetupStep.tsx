@@ -1,12 +1,13 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RequestError } from '../../components/RequestError';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles } from '../../store/palette';
 import { spacing } from '../../theme';
@@ -39,9 +40,7 @@ export function SetupStep({
   const isOnline = useIsOnline();
   const [footerHeight, setFooterHeight] = useState(0);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <>

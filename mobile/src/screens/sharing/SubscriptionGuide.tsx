@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
@@ -32,12 +31,9 @@ export function SubscriptionGuide({
   return (
     <>
       <ListRow
-        aria-expanded={isExpanded}
+        expanded={isExpanded}
         leading={<IconDisc icon={APP_ICONS[app]} tone="neutral" />}
         title={t(`sharing.guides.${app}.name`)}
-        trailing={
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
-        }
         onPress={onPress}
       />
       {isExpanded && (

@@ -2,10 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommitImport, usePreviewImport, type ImportMutation } from '../../hooks/imports';
-
-/** The server enforces the same limit, also when the picker reports no size. */
-const MAX_FILE_MEGABYTES = 2;
-const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+import { BYTES_PER_MEGABYTE, MAX_IMPORT_MEGABYTES } from '../../lib/limits';
 
 interface ImportFlow {
   preview: ImportMutation;
@@ -47,8 +44,8 @@ export function useImportFlow(propertyId: string): ImportFlow {
       // Android labels .ics files with many MIME types, so a filter would hide some of them.
       const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
       if (!asset) return;
-      if ((asset.size ?? 0) > MAX_FILE_BYTES) {
-        setPickerError(t('errors.import_file_too_large', { megabytes: MAX_FILE_MEGABYTES }));
+      if ((asset.size ?? 0) > MAX_IMPORT_MEGABYTES * BYTES_PER_MEGABYTE) {
+        setPickerError(t('errors.import_file_too_large', { megabytes: MAX_IMPORT_MEGABYTES }));
       } else {
         preview.mutate({ uri: asset.uri, name: asset.name, mimeType: 'text/calendar' });
       }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Skeleton } from '../../components/Skeleton';
 import { useToday } from '../../hooks/useToday';
 import { getMonth } from '../../lib/dates';
 import type { MonthOccupancy } from '../../lib/occupancy';
@@ -31,17 +31,16 @@ export function YearGrid({ months, onMonthPress }: YearGridProps): ReactElement 
 }
 
 export function YearGridSkeleton(): ReactElement {
-  const { t } = useTranslation();
   const backgroundColor = useColors().surfaceRaised;
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.grid}>
+    <Skeleton style={styles.grid}>
       {Array.from({ length: 12 }, (_, index) => (
         <View key={index} style={styles.cell}>
           <View style={[styles.skeletonTitle, { backgroundColor }]} />
           <View style={[styles.skeletonNights, { backgroundColor }]} />
         </View>
       ))}
-    </View>
+    </Skeleton>
   );
 }
 
