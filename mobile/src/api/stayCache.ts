@@ -3,7 +3,7 @@ import { addDaysToDate, getYear } from '../lib/dates';
 import type { Stay } from './generated';
 import { getStaysKey, queries } from './queries';
 
-// A write goes into the cache directly, because the refetch that follows it can fail on poor signal.
+// A write goes into the cache directly, because the refetch that follows it can fail.
 
 export function findCachedStay(
   queryClient: QueryClient,

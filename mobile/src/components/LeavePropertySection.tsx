@@ -18,7 +18,7 @@ export function LeavePropertySection({ property }: { property: Property }): Reac
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const requestConfirmation = useConfirmation();
-  const leave = useLeaveProperty(property);
+  const leaveMutation = useLeaveProperty(property);
   const members = useMembersQuery(property.id).data ?? [];
   const membership = members.find(({ userId }) => userId === user.id);
   if (!membership) return null;
@@ -30,19 +30,22 @@ export function LeavePropertySection({ property }: { property: Property }): Reac
       confirmLabel: t('members.leave.confirm'),
       destructive: true,
     });
-    if (isConfirmed) leave.mutate(membershipId);
+    if (isConfirmed) leaveMutation.mutate(membershipId);
   }
 
   const isBlocked = isOnlyOwner(membership, members);
   return (
     <Section hint={isBlocked ? t('members.onlyOwner') : undefined}>
-      <RequestError error={leave.error} onRetry={() => leave.mutate(membership.id)} />
+      <RequestError
+        error={leaveMutation.error}
+        onRetry={() => leaveMutation.mutate(membership.id)}
+      />
       <Card>
         <ListRow
           title={t('members.leave.action')}
           titleColor="danger"
-          trailing={leave.isPending && <Spinner />}
-          disabled={!isOnline || isBlocked || leave.isPending}
+          trailing={leaveMutation.isPending && <Spinner />}
+          disabled={!isOnline || isBlocked || leaveMutation.isPending}
           onPress={() => leaveProperty(membership.id)}
         />
       </Card>

@@ -1,9 +1,9 @@
-import { usePropertiesQuery } from '../hooks/properties';
 import { useLostPropertyCleanup, useLostPropertyExit } from '../hooks/membershipLoss';
+import { usePropertiesQuery } from '../hooks/properties';
 import { usePrefetch } from '../hooks/usePrefetch';
 
 /**
- * Keeps the device's copy in step with the user's properties. It is a component so that its many
+ * Synchronizes the offline cache with the user's properties. It is a component so that its many
  * query updates re-render no screen.
  */
 export function OfflineSync(): null {

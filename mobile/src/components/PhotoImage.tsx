@@ -9,7 +9,7 @@ interface PhotoImageProps extends Pick<ImageProps, 'style' | 'allowDownscaling'>
   size: PhotoSize;
 }
 
-/** Decorative; the enclosing control carries the label. The thumbnail stands in until `size` loads. */
+/** Decorative: the enclosing control has the label. Shows the thumbnail until `size` loads. */
 export function PhotoImage({ photo, size, ...imageProps }: PhotoImageProps): ReactElement {
   const thumbnailUri = usePhotoUri(photo, 'thumbnail');
   const uri = usePhotoUri(photo, size);

@@ -24,7 +24,7 @@ export function StayRow({ stay, onPress }: StayRowProps): ReactElement {
   const guest = useGuestMember(stay);
   const isOwnStay = stay.guestUserId === useCurrentUser().id;
   const isInProgress = stay.kind === 'booked' && containsNight(stay, today);
-  const length = isOwnerWeek(stay, guest)
+  const durationLabel = isOwnerWeek(stay, guest)
     ? t('stays.ownerWeek')
     : t('common.nightCount', { count: countNights(stay) });
   const badge = isInProgress ? (
@@ -37,7 +37,7 @@ export function StayRow({ stay, onPress }: StayRowProps): ReactElement {
     <ListRow
       leading={<StayAvatar stay={stay} guest={guest} />}
       title={getCalendarLabel(stay, t)}
-      subtitle={`${formatDateRange(stay)} · ${length}`}
+      subtitle={`${formatDateRange(stay)} · ${durationLabel}`}
       trailing={badge}
       chevron={!!onPress && !badge}
       onPress={onPress && (() => onPress(stay))}

@@ -9,7 +9,7 @@ import { radii, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** Clears the floating buttons at the bottom of a screen. */
+/** Keeps the toast above the floating buttons at the bottom of a screen. */
 const BOTTOM_OFFSET = 76;
 
 export function ToastOverlay({ text, tone }: ToastMessage): ReactElement {

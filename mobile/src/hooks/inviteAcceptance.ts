@@ -29,7 +29,7 @@ export function useRedeemInvite(): UseMutationResult<unknown, Error, RedeemInvit
 
 /**
  * Accepts the invites to the user's address at start, on reconnection and on each return to the
- * foreground. Returns a function that does so on demand. A failure waits for the next occasion.
+ * foreground. Returns a function that does so on demand. The next trigger retries a failure.
  */
 export function useAcceptPendingInvites(): () => void {
   const queryClient = useQueryClient();

@@ -42,7 +42,7 @@ interface StayResult {
   query: UseQueryResult<Stay>;
 }
 
-/** Reloads one stay. The copy in the cached year lists stands in until that succeeds. */
+/** Reloads one stay. Returns the copy from the cached year lists until that succeeds. */
 export function useStay(propertyId: string, stayId: string): StayResult {
   const queryClient = useQueryClient();
   const query = useQuery({ ...queries.stay(propertyId, stayId), refetchOnMount: 'always' });

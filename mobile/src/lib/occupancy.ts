@@ -4,7 +4,7 @@ import { getMonthWeeks } from './monthLayout';
 import { MONTHS } from './months';
 import { findGuestMember } from './stayGuest';
 
-/** Who has a night. `guests` stands for everyone who is not a member. */
+/** Who has a night. `guests` aggregates everyone who is not a member. */
 export type Occupant = Member | 'guests' | 'blocked' | 'available';
 
 /** The position of a night in its month; Monday is column 0. */

@@ -13,7 +13,7 @@ export function getStayLabel(stay: LabelledStay, t: TFunction): string {
   return stay.title ?? (stay.kind === 'booked' ? getGuestLabel(stay, t) : t('common.blocked'));
 }
 
-/** Who has the nights: a booking's guest, or a block's title. */
+/** A booking's guest, or a block's title. */
 export function getCalendarLabel(stay: LabelledStay, t: TFunction): string {
   return stay.kind === 'booked' ? getGuestLabel(stay, t) : getStayLabel(stay, t);
 }

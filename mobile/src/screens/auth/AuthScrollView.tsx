@@ -3,7 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../store/palette';
 
-/** Room between the focused field and the keyboard for one more field and the submit button. */
+/** Space between the focused field and the keyboard for one more field and the submit button. */
 const KEYBOARD_OFFSET = 160;
 
 export function AuthScrollView({ children }: PropsWithChildren): ReactElement {

@@ -6,7 +6,7 @@ import { AuthStep } from './AuthStep';
 import { ProfileForm } from './ProfileForm';
 import { RestartSignInButton } from './RestartSignInButton';
 
-/** Follows a provider sign-in that gave no address, or one that the provider does not vouch for. */
+/** Follows a provider sign-in that returned no email address, or an unverified one. */
 export function OAuthEmailScreen({
   navigation,
   route,

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { fixedColors, spacing } from '../../theme';
 import { BrandMark } from './BrandMark';
 
-/** Takes the height that the form leaves, so the fields stay put when provider buttons load. */
+/** Fills the remaining height, so the fields do not shift when provider buttons load. */
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
   return (

@@ -13,7 +13,7 @@ import { openProviderPage, parseReturnUrl } from './oauthBrowser';
 
 export type EmailRequiredHandler = (result: OAuthEmailRequired) => void;
 
-/** Why the browser came back without a code. */
+/** Why the browser returned without a code. */
 interface BrowserFailure {
   provider: OAuthProvider;
   reason: 'cancelled' | 'failed';

@@ -25,7 +25,7 @@ interface CalendarScrollViewProps extends PropsWithChildren {
   onRefresh: () => Promise<unknown>;
 }
 
-/** Makes room for the open sheet, and scrolls the tapped week out from under it. */
+/** Pads the content by `sheetHeight`, and scrolls the week of `tappedDate` above the sheet. */
 export function CalendarScrollView({
   month,
   calendar,

@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme';
 import { PillButton, PillGroup } from './Pill';
 
-/** Without a property it only leads back. */
+/** Without `property` it renders only the back button. */
 export const CalendarToolbar = memo(function CalendarToolbar({
   property,
 }: {

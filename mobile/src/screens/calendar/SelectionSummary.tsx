@@ -17,7 +17,7 @@ interface SelectionSummaryProps {
   onClose: () => void;
 }
 
-/** The selected nights, with a link to the stay in their way or on the tapped day. */
+/** The selected nights, with a link to the stay that overlaps them or covers the tapped day. */
 export function SelectionSummary({
   selection,
   stays,

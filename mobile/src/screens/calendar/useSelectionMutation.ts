@@ -13,7 +13,7 @@ import { useToast } from '../../store/toast';
 
 export type SelectionAction = 'block' | 'markAvailable';
 
-/** Blocks or frees `range`. Remount the caller for another range, which needs its own stay id. */
+/** Blocks or unblocks `range`. Remount the caller for another range, which needs its own stay id. */
 export function useSelectionMutation(
   propertyId: string,
   range: DateRange,

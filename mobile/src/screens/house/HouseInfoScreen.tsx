@@ -52,12 +52,12 @@ function HouseInfo({ property, onRefresh }: HouseInfoProps): ReactElement {
   const heroHeight = insets.top + Math.round(useWindowDimensions().width / HERO_ASPECT_RATIO);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
-  const sectionOffsets = useRef(new Map<HouseSectionName, number>());
+  const sectionOffsetsRef = useRef(new Map<HouseSectionName, number>());
   const [isHeroVisible, setIsHeroVisible] = useState(true);
   const bodyScrollOffset = heroHeight - headerHeight;
 
   function scrollToSection(name: HouseSectionName): void {
-    const y = bodyScrollOffset + (sectionOffsets.current.get(name) ?? 0) - spacing.xs;
+    const y = bodyScrollOffset + (sectionOffsetsRef.current.get(name) ?? 0) - spacing.xs;
     scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 
@@ -91,7 +91,9 @@ function HouseInfo({ property, onRefresh }: HouseInfoProps): ReactElement {
               key={name}
               property={property}
               name={name}
-              onLayout={({ nativeEvent }) => sectionOffsets.current.set(name, nativeEvent.layout.y)}
+              onLayout={({ nativeEvent }) =>
+                sectionOffsetsRef.current.set(name, nativeEvent.layout.y)
+              }
             />
           ))}
         </View>

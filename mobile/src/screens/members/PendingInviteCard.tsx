@@ -22,7 +22,7 @@ export function PendingInviteCard({ invite }: { invite: Invite }): ReactElement 
   const getErrorMessage = useErrorMessage();
   const requestConfirmation = useConfirmation();
   const isOnline = useIsOnline();
-  const resend = useResendInvite(invite);
+  const resendMutation = useResendInvite(invite);
   const cancellation = useCancelInvite(invite);
   const { email } = invite;
 
@@ -30,7 +30,7 @@ export function PendingInviteCard({ invite }: { invite: Invite }): ReactElement 
   const showRequestError = (error: Error): void => showError(getErrorMessage(error));
 
   function resendInvite(): void {
-    resend.mutate(undefined, { onSuccess: showInviteToast, onError: showRequestError });
+    resendMutation.mutate(undefined, { onSuccess: showInviteToast, onError: showRequestError });
   }
 
   async function cancelInvite(): Promise<void> {
@@ -55,7 +55,7 @@ export function PendingInviteCard({ invite }: { invite: Invite }): ReactElement 
         <TextButton
           label={t('members.invite.resend')}
           accessibilityLabel={t('members.invite.resendLabel', { email })}
-          loading={resend.isPending}
+          loading={resendMutation.isPending}
           disabled={!isOnline || cancellation.isPending}
           onPress={resendInvite}
         />
@@ -64,7 +64,7 @@ export function PendingInviteCard({ invite }: { invite: Invite }): ReactElement 
           label={t('members.invite.cancel')}
           accessibilityLabel={t('members.invite.cancelLabel', { email })}
           loading={cancellation.isPending}
-          disabled={!isOnline || resend.isPending}
+          disabled={!isOnline || resendMutation.isPending}
           onPress={cancelInvite}
         />
       </ButtonRow>

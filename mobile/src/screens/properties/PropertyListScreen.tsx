@@ -22,7 +22,7 @@ export function PropertyListScreen({ navigation }: AppScreenProps<'PropertyList'
   useInviteLinkNavigation();
   useRefetchOnFocus(propertiesQuery.refetch);
 
-  /** Waits only for the list: a photo or the push token can take minutes on poor signal. */
+  /** Waits only for the list: a photo or the push token can take minutes on a slow connection. */
   function refreshList(): Promise<unknown> {
     acceptInvites();
     void queryClient.invalidateQueries();

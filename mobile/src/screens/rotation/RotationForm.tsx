@@ -55,13 +55,13 @@ export function RotationForm({ property, members }: RotationFormProps): ReactEle
     if (commit.isError) commit.reset();
   }
 
-  function confirmBooking(weeks: RotationWeek[]): void {
+  function showBookedToast(weeks: RotationWeek[]): void {
     showSuccess(t('rotation.booked', { count: getAssignedWeeks(weeks).length }));
   }
 
   function bookWeeks(): void {
     if (!request || !preview.data) return;
-    commit.mutate({ ...request, expectedWeeks: preview.data }, { onSuccess: confirmBooking });
+    commit.mutate({ ...request, expectedWeeks: preview.data }, { onSuccess: showBookedToast });
   }
 
   return (

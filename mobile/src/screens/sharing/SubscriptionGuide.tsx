@@ -45,7 +45,7 @@ export function SubscriptionGuide({
                 weight="bold"
                 color="accent"
                 align="center"
-                style={styles.number}
+                style={styles.stepNumber}
               >
                 {index + 1}
               </Text>
@@ -63,6 +63,6 @@ export function SubscriptionGuide({
 const styles = StyleSheet.create({
   steps: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
   step: { flexDirection: 'row', gap: spacing.md },
-  number: { width: 38 },
+  stepNumber: { width: 38 },
   instruction: { flex: 1 },
 });

@@ -28,14 +28,14 @@ export function EditStayForm({ property, initialStay }: EditStayFormProps): Reac
   const { dirtyFields } = useFormState({ control: form.control });
   const { field: kindField } = useController({ control: form.control, name: 'kind' });
 
-  /** Takes the other person's changes into the fields that the user has not changed. */
+  /** Merges `currentStay` into the fields that are not dirty. */
   function reloadStay(currentStay: Stay): void {
     const [startDate, endDate] = form.getValues(['startDate', 'endDate']);
     const hasChangedDates = !!dirtyFields.startDate || !!dirtyFields.endDate;
     setSavedStay(currentStay);
     form.reset(getStayFormValues(currentStay), { keepDirtyValues: true });
     if (!hasChangedDates) return;
-    // The two dates are one choice: a mix of both edits could end before it starts.
+    // The dates merge as a pair: a mix of both edits could put endDate before startDate.
     form.setValue('startDate', startDate, { shouldDirty: true });
     form.setValue('endDate', endDate, { shouldDirty: true });
   }

@@ -31,7 +31,7 @@ export function GuestPicker({ members, email, onChange }: GuestPickerProps): Rea
       aria-label={t('stays.guestSection')}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={styles.scrollView}
       contentContainerStyle={styles.row}
     >
       {orderedMembers.map((member) => {
@@ -67,7 +67,7 @@ export function GuestPicker({ members, email, onChange }: GuestPickerProps): Rea
 }
 
 const useStyles = createStyles((colors) => ({
-  scroller: { marginHorizontal: -spacing.lg },
+  scrollView: { marginHorizontal: -spacing.lg },
   row: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   option: { width: 70, alignItems: 'center', gap: spacing.xs },
   ring: { padding: 2, borderWidth: 2, borderRadius: radii.pill, borderColor: 'transparent' },
