@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { zErrorCode, zLocale } from '../api/generated/zod.gen';
 import { languages } from './languages';
 
@@ -39,4 +40,12 @@ it.each(zLocale.options)('%s translates every API error code', (locale) => {
 
 it.each(zLocale.options)('%s has no empty text', (locale) => {
   expect(listEntries(languages[locale].translation).filter(([, text]) => !text.trim())).toEqual([]);
+});
+
+it.each(zLocale.options)('%s has only valid date patterns', (locale) => {
+  const { translation, dateLocale } = languages[locale];
+
+  for (const pattern of Object.values(translation.formats)) {
+    expect(() => format(0, pattern, { locale: dateLocale })).not.toThrow();
+  }
 });

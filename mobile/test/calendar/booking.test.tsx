@@ -94,7 +94,7 @@ test('rejects a malformed guest email beside the field', async () => {
   const { owner } = await createOwnerWithProperty();
   await openBookingForm(owner);
 
-  await fillField("Guest's email", 'sara@');
+  await fillField('Guest’s email', 'sara@');
   await pressButton('Save');
 
   expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
@@ -132,7 +132,7 @@ describe('a guest who is not a member', () => {
     const email = createUniqueEmail('guest');
     const { dialog } = await openBookingForm(owner);
 
-    await fillField("Guest's email", ` ${email.toUpperCase()} `);
+    await fillField('Guest’s email', ` ${email.toUpperCase()} `);
     await pressButton('Save');
     await dialog.pressConfirm();
 
@@ -145,7 +145,7 @@ describe('a guest who is not a member', () => {
     const { owner } = await createOwnerWithProperty();
     const { dialog } = await openBookingForm(owner);
 
-    await fillField("Guest's email", 'guest@example.com');
+    await fillField('Guest’s email', 'guest@example.com');
     await pressButton('Save');
     await dialog.pressCancel();
 
@@ -156,7 +156,7 @@ describe('a guest who is not a member', () => {
     const { owner, property } = await createOwnerWithProperty();
     const { dialog } = await openBookingForm(await addMember(owner, property, 'maintainer'));
 
-    await fillField("Guest's email", 'guest@example.com');
+    await fillField('Guest’s email', 'guest@example.com');
     await pressButton('Save');
 
     await findDay(getNextMonthDate(7), 'booked, guest@example.com');

@@ -28,7 +28,7 @@ export function StaySummary({ stay, onClose }: StaySummaryProps): ReactElement {
   const { formatDate } = useFormatter();
   const guest = useGuestMember(stay);
   const isOwnStay = stay.guestUserId === useCurrentUser().id;
-  const wasChangedThisYear = getYear(stay.updatedAt) === getYear(useToday());
+  const wasChangedThisYear = new Date(stay.updatedAt).getFullYear() === getYear(useToday());
 
   return (
     <>

@@ -28,7 +28,7 @@ export function useGuestInviteOffer(property: Property): (stay: Stay) => Promise
         email,
         role: 'viewer',
       });
-      if (invite.sentAt) toast.showSuccess(t('stays.invite.sent', { email }));
+      if (invite.sentAt) toast.showSuccess(t('members.invite.sent', { email }));
       else toast.showError(t('stays.invite.notSent'));
     } catch (error) {
       toast.showError(t('stays.invite.failed', { reason: getErrorMessage(error) }));
