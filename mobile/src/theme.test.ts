@@ -37,14 +37,14 @@ describe.each([
 ] as const)('%s palette', (paletteName, pairs) => {
   const colors = palettes[paletteName];
 
-  it.each(pairs)('has readable $foreground on $background', ({ foreground, background }) => {
+  test.each(pairs)('has readable $foreground on $background', ({ foreground, background }) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
       MIN_TEXT_CONTRAST,
     );
   });
 });
 
-it.each([...memberColors, fixedColors.nonMember])('has readable initials on %s', (background) => {
+test.each([...memberColors, fixedColors.nonMember])('has readable initials on %s', (background) => {
   expect(getContrastRatio(fixedColors.onMember, background)).toBeGreaterThanOrEqual(
     MIN_TEXT_CONTRAST,
   );

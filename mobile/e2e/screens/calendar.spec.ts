@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { updateStay } from '../../src/api/generated';
 import { getYear } from '../../src/lib/dates';
 import { getMonthWeeks } from '../../src/lib/monthLayout';
-import { getDateFromToday, getDateInMonth } from '../../test/support/dates';
+import { getDateFromToday, getDateInMonth, getRangeInMonth } from '../../test/support/dates';
 import { addMember, createOwnerWithProperty, createTestStay } from '../../test/support/factories';
 import { clickDay } from '../support/calendar';
 import { clickButton } from '../support/clickButton';
@@ -44,7 +44,7 @@ test('selection, booking and conflicts', async ({ page, signIn, capture, t, lang
   const { owner, property } = await createOwnerWithProperty();
   const guest = await addMember(owner, property, 'viewer');
   await addMember(owner, property, 'maintainer', { displayName: 'Maja Lund' });
-  const range = { startDate: getDateInMonth(1, 15), endDate: getDateInMonth(1, 18) };
+  const range = getRangeInMonth(1, 15, 18);
   const stay = await createTestStay(owner, property, { ...range, guestEmail: guest.email });
   await signIn(owner);
   await clickButton(page, /Solbakken/);
@@ -94,10 +94,8 @@ test('crowded six-week month with long names', async ({ page, signIn, capture, t
   const monthOffset = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11].find(
     (offset) => getMonthWeeks(getDateInMonth(offset, 1).slice(0, 7)).length === 6,
   )!;
-  const getRange = (startDay: number, endDay: number) => ({
-    startDate: getDateInMonth(monthOffset, startDay),
-    endDate: getDateInMonth(monthOffset, endDay),
-  });
+  const getRange = (startDay: number, endDay: number) =>
+    getRangeInMonth(monthOffset, startDay, endDay);
   const name = 'Solbakken øvre seter ved Ustevatn';
   const { owner, property } = await createOwnerWithProperty({ name });
   const displayName = 'Wilhelmine-Alexandra Montgomery-Wiesenthal';

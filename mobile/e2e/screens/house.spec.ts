@@ -4,63 +4,63 @@ import { createTestUser, createUniqueEmail, SAMPLE_IMAGE_PATH } from '../../test
 import { createTestHouse } from '../../test/support/houseInfo';
 import { expect, test } from '../support/fixtures';
 
-function clickButton(page: Page, name: string | RegExp) {
+function clickLastButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 async function pickImages(page: Page, buttonName: string, imageCount: number) {
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, buttonName);
+  await clickLastButton(page, buttonName);
   await (await fileChooser).setFiles(Array(imageCount).fill(SAMPLE_IMAGE_PATH));
 }
 
 test('guided setup', async ({ page, signIn, capture, t }) => {
   await signIn(await createTestUser());
-  await clickButton(page, t('properties.empty.action'));
+  await clickLastButton(page, t('properties.empty.action'));
   await page.getByLabel(t('setup.name.label')).fill('Solbakken');
   await capture('setup-1-name');
-  await clickButton(page, t('setup.next'));
+  await clickLastButton(page, t('setup.next'));
 
   await page.getByLabel(t('house.facts.address')).fill('Solbakkvegen 12, 3580 Geilo');
   await page.getByLabel(t('house.facts.sizeInput')).fill('84');
-  await clickButton(page, t('common.increase', { label: t('house.facts.rooms') }));
+  await clickLastButton(page, t('common.increase', { label: t('house.facts.rooms') }));
   await page.getByRole('checkbox', { name: t('house.amenities.sauna') }).click();
   await page.getByRole('button', { name: t('house.facts.heating') }).click();
   await capture('setup-2-heating');
   await page.getByRole('radio', { name: t('house.heatingKinds.wood') }).click();
   await capture('setup-2-facts');
-  await clickButton(page, t('setup.next'));
+  await clickLastButton(page, t('setup.next'));
 
   await expect(page.getByText(t('setup.photos.title'))).toBeVisible();
   await capture('setup-3-photos');
-  await clickButton(page, t('setup.skip'));
+  await clickLastButton(page, t('setup.skip'));
 
   await capture('setup-4-invites');
   await page.getByLabel(t('common.email')).fill(createUniqueEmail('ole'));
-  await clickButton(page, t('members.invite.send'));
+  await clickLastButton(page, t('members.invite.send'));
   await expect(page.getByText(t('setup.invites.invited'), { exact: true })).toBeVisible();
   await capture('setup-4-invited');
-  await clickButton(page, t('setup.finish'));
-  await clickButton(page, t('calendar.houseInfo'));
+  await clickLastButton(page, t('setup.finish'));
+  await clickLastButton(page, t('calendar.houseInfo'));
   await capture('house-empty');
 });
 
 test('house info and its forms', async ({ page, context, signIn, capture, t }) => {
   await signIn('owner');
-  await clickButton(page, /Solbakken/);
-  await clickButton(page, t('calendar.houseInfo'));
+  await clickLastButton(page, /Solbakken/);
+  await clickLastButton(page, t('calendar.houseInfo'));
   await capture('house-info');
 
   for (const section of ['facts', 'checkInNotes', 'emergencyContacts'] as const) {
-    await clickButton(page, t(`house.edit.${section}`));
+    await clickLastButton(page, t(`house.edit.${section}`));
     await capture(`house-edit-${section}`);
-    await clickButton(page, t('common.close'));
+    await clickLastButton(page, t('common.close'));
   }
 
   await page.getByRole('checkbox').first().click();
-  await clickButton(page, t('house.shortcuts.checkInNotes'));
+  await clickLastButton(page, t('house.shortcuts.checkInNotes'));
   await capture('house-checklist');
-  await clickButton(page, t('house.shortcuts.emergencyContacts'));
+  await clickLastButton(page, t('house.shortcuts.emergencyContacts'));
   await capture('house-contacts');
 
   await context.setOffline(true);
@@ -70,8 +70,8 @@ test('house info and its forms', async ({ page, context, signIn, capture, t }) =
 
 test('house info of a viewer', async ({ page, signIn, capture, t }) => {
   await signIn('owner');
-  await clickButton(page, /Fjellro/);
-  await clickButton(page, t('calendar.houseInfo'));
+  await clickLastButton(page, /Fjellro/);
+  await clickLastButton(page, t('calendar.houseInfo'));
   await capture('house-read-only');
 });
 
@@ -84,32 +84,32 @@ test('stale save with long text', async ({ page, signIn, capture, t }) => {
     heating: 'Pellet stove and underfloor heating',
   });
   await signIn(owner);
-  await clickButton(page, /Solbakken/);
-  await clickButton(page, t('calendar.houseInfo'));
+  await clickLastButton(page, /Solbakken/);
+  await clickLastButton(page, t('calendar.houseInfo'));
   await capture('house-long-text');
-  await clickButton(page, t('house.edit.houseRules'));
+  await clickLastButton(page, t('house.edit.houseRules'));
   await page.getByRole('textbox').fill('Shoes off at the door.');
   await updateOnServer({ houseRules: 'Dogs are welcome, but not on the beds.' });
-  await clickButton(page, t('common.save'));
+  await clickLastButton(page, t('common.save'));
   await expect(page.getByText(t('house.conflict.message'))).toBeVisible();
   await capture('house-conflict');
 });
 
 test('photos', async ({ page, signIn, capture, t }) => {
   await signIn('owner');
-  await clickButton(page, /Solbakken/);
-  await clickButton(page, t('calendar.houseInfo'));
-  await clickButton(page, t('house.edit.photos'));
+  await clickLastButton(page, /Solbakken/);
+  await clickLastButton(page, t('calendar.houseInfo'));
+  await clickLastButton(page, t('house.edit.photos'));
   await capture('photos-edit');
 
   await page.getByText(t('photos.cover'), { exact: true }).click();
   await capture('photos-viewer');
-  await clickButton(page, t('common.close'));
+  await clickLastButton(page, t('common.close'));
   await page
     .getByRole('button', { name: t('photos.captionButton', { position: 1, caption: '' }) })
     .click();
   await capture('photos-caption');
-  await clickButton(page, t('common.close'));
+  await clickLastButton(page, t('common.close'));
 
   // The first upload fails and the second is never answered, so the seeded photos stay unchanged.
   await page.route('**/photos', () => {});
@@ -125,10 +125,10 @@ test('20 photos and a long caption', async ({ page, signIn, capture, t }) => {
     'The fuse box is behind the coats in the hallway. The main switch is the red one at the top left, and the sauna has its own fuse, second from the right in the bottom row.';
   await updatePhoto({ client: owner.client, path: { id: photoIds[19]! }, body: { caption } });
   await signIn(owner);
-  await clickButton(page, /Solbakken/);
-  await clickButton(page, t('calendar.houseInfo'));
-  await clickButton(page, t('house.edit.photos'));
+  await clickLastButton(page, /Solbakken/);
+  await clickLastButton(page, t('calendar.houseInfo'));
+  await clickLastButton(page, t('house.edit.photos'));
   await capture('photos-limit');
-  await clickButton(page, t('photos.position', { position: 20, photoCount: 20 }));
+  await clickLastButton(page, t('photos.position', { position: 20, photoCount: 20 }));
   await capture('photos-viewer-long-caption');
 });

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { createInvite } from '../../src/api/generated';
 import {
   addMember,
   createOwnerWithProperty,
+  createTestInvite,
   createUniqueEmail,
 } from '../../test/support/factories';
 import { clickButton } from '../support/clickButton';
@@ -65,10 +65,7 @@ test('30 members, long names and an invite that was not sent', async ({
   const email = createUniqueEmail('anne-marie.von.hohenzollern-sigmaringen');
   await addMember(owner, property, 'maintainer', { displayName: LONG_NAME, email });
   await Promise.all(Array.from({ length: 28 }, () => addMember(owner, property, 'viewer')));
-  await createInvite({
-    client: owner.client,
-    body: { propertyId: property.id, email: 'sara@example.invalid', role: 'viewer' },
-  });
+  await createTestInvite(owner, property, 'sara@example.invalid');
   await signIn(owner);
   await openMembers(page, t);
   await expect(page.getByText(t('members.invite.acceptedTitle'))).toBeVisible();

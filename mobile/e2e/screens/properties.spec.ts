@@ -1,6 +1,6 @@
-import { createInvite } from '../../src/api/generated';
 import {
   createOwnerWithProperty,
+  createTestInvite,
   createTestStay,
   createTestUser,
 } from '../../test/support/factories';
@@ -33,10 +33,7 @@ test('property list after joining a property with a long name', async ({
   const { owner, property } = await createOwnerWithProperty({
     name: 'Fjellro, the old summer farm above Lake Ustevatn in Hallingdal',
   });
-  await createInvite({
-    client: owner.client,
-    body: { propertyId: property.id, email: user.email, role: 'maintainer' },
-  });
+  await createTestInvite(owner, property, user.email, 'maintainer');
   await signIn(user);
   await expect(page.getByText(t('properties.status.free'))).toBeVisible();
   await capture('properties-joined');

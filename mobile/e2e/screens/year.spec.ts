@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { getDateInMonth } from '../../test/support/dates';
+import { getDateInMonth, getRangeInMonth } from '../../test/support/dates';
 import { addMember, createOwnerWithProperty, createTestStay } from '../../test/support/factories';
 import { clickDay } from '../support/calendar';
 import { clickButton } from '../support/clickButton';
@@ -45,7 +45,7 @@ test('owner weeks', async ({ page, signIn, capture, t, language }) => {
   await addMember(owner, property, 'owner', { displayName: 'Jonas Berg' });
   await addMember(owner, property, 'owner', { displayName: 'Anne-Charlotte Lindqvist' });
   await addMember(owner, property, 'viewer');
-  const block = { startDate: getDateInMonth(1, 15), endDate: getDateInMonth(1, 18) };
+  const block = getRangeInMonth(1, 15, 18);
   await createTestStay(owner, property, { kind: 'blocked', title: 'Roof repair', ...block });
   await signIn(owner);
   await openYear(page, t);
@@ -60,10 +60,7 @@ test('owner weeks', async ({ page, signIn, capture, t, language }) => {
   await page.getByRole('group').last().scrollIntoViewIfNeeded();
   await capture('rotation-preview');
 
-  await createTestStay(owner, property, {
-    startDate: getDateInMonth(1, 28),
-    endDate: getDateInMonth(1, 29),
-  });
+  await createTestStay(owner, property, getRangeInMonth(1, 28, 29));
   await clickButton(page, t('rotation.bookWeeks', { count: 5 }));
   await expect(page.getByText(t('errors.rotation_changed'))).toBeInViewport();
   await capture('rotation-conflict');

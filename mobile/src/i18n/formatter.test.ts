@@ -1,16 +1,13 @@
 import { getFixedT } from 'i18next';
-import type { Locale } from '../api/generated';
 import { createFormatter } from './formatter';
 import { initializeI18n } from './i18n';
-
-const getFormatter = (locale: Locale) => createFormatter(locale);
 
 beforeAll(() => {
   jest.useFakeTimers({ now: new Date('2027-07-07T12:00') });
   initializeI18n();
 });
 
-it.each([
+test.each([
   ['en', '2027-07-16', '2027-07-20', '16 – 20 Jul'],
   ['en', '2027-07-29', '2027-08-01', '29 Jul – 1 Aug'],
   ['en', '2028-02-04', '2028-02-06', '4 – 6 Feb 2028'],
@@ -20,18 +17,20 @@ it.each([
 ] as const)(
   'formats a range in %s from %s to %s as "%s"',
   (locale, startDate, endDate, expectedText) => {
-    expect(getFormatter(locale).formatDateRange({ startDate, endDate })).toBe(expectedText);
+    expect(createFormatter(locale).formatDateRange({ startDate, endDate })).toBe(expectedText);
   },
 );
 
-it("uses the language's decimal separator", () => {
-  expect(getFormatter('nb').formatNumber(84.5)).toBe('84,5');
+test("uses the language's decimal separator", () => {
+  expect(createFormatter('nb').formatNumber(84.5)).toBe('84,5');
 });
 
-it('treats a timestamp ahead of the device clock as the present', () => {
-  expect(getFormatter('en').formatTimeAgo('2027-07-08T00:00:00Z')).toBe('less than a minute ago');
+test('treats a timestamp ahead of the device clock as the present', () => {
+  expect(createFormatter('en').formatTimeAgo('2027-07-08T00:00:00Z')).toBe(
+    'less than a minute ago',
+  );
 });
 
-it('uses the singular for zero in French', () => {
+test('uses the singular for zero in French', () => {
   expect(getFixedT('fr')('common.nightCount', { count: 0 })).toMatch(/^0\snuit$/);
 });

@@ -23,26 +23,26 @@ function getPlaceholdersByKey(messages: object) {
 describe.each(zLocale.options.filter((locale) => locale !== 'en'))('%s', (locale) => {
   const { translation } = languages[locale];
 
-  it('has exactly the English keys', () => {
+  test('has exactly the English keys', () => {
     expect(listKeys(translation)).toEqual(listKeys(languages.en.translation));
   });
 
-  it('has exactly the English placeholders', () => {
+  test('has exactly the English placeholders', () => {
     expect(getPlaceholdersByKey(translation)).toEqual(
       getPlaceholdersByKey(languages.en.translation),
     );
   });
 });
 
-it.each(zLocale.options)('%s translates every API error code', (locale) => {
+test.each(zLocale.options)('%s translates every API error code', (locale) => {
   expect(listKeys(languages[locale].translation.errors)).toEqual([...zErrorCode.options].sort());
 });
 
-it.each(zLocale.options)('%s has no empty text', (locale) => {
+test.each(zLocale.options)('%s has no empty text', (locale) => {
   expect(listEntries(languages[locale].translation).filter(([, text]) => !text.trim())).toEqual([]);
 });
 
-it.each(zLocale.options)('%s has only valid date patterns', (locale) => {
+test.each(zLocale.options)('%s has only valid date patterns', (locale) => {
   const { translation, dateLocale } = languages[locale];
 
   for (const pattern of Object.values(translation.formats)) {

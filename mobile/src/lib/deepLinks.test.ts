@@ -1,6 +1,6 @@
 import { findInviteToken } from './deepLinks';
 
-it.each([
+test.each([
   'app.kabino://invite/aB3_x-9',
   'https://cabin.example.com/invite/aB3_x-9',
   'https://example.com/kabino/invite/aB3_x-9?utm_source=mail',
@@ -9,7 +9,7 @@ it.each([
   expect(findInviteToken(text)).toBe('aB3_x-9');
 });
 
-it.each(['app.kabino://oauth?state=1&code=2', 'app.kabino://invite/'])(
+test.each(['app.kabino://oauth?state=1&code=2', 'app.kabino://invite/'])(
   'finds no token in %s',
   (text) => {
     expect(findInviteToken(text)).toBeUndefined();

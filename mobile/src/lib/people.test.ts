@@ -1,7 +1,7 @@
 import { memberColors } from '../theme';
 import { getFirstName, getInitials, getMemberColor } from './people';
 
-it.each([
+test.each([
   ['Ingrid Berg', 'IB'],
   ['Anne-Marie von der Øye', 'AØ'],
   ['ole', 'O'],
@@ -11,14 +11,14 @@ it.each([
   expect(getInitials(name)).toBe(expectedInitials);
 });
 
-it('keeps a hyphenated first name whole', () => {
+test('keeps a hyphenated first name whole', () => {
   expect(getFirstName('Anne-Marie Berg')).toBe('Anne-Marie');
 });
 
-it('reuses colours when colorIndex exceeds the palette', () => {
+test('reuses colours when colorIndex exceeds the palette', () => {
   expect(getMemberColor(memberColors.length + 1)).toBe(memberColors[1]);
 });
 
-it('gives a non-member a colour that no member has', () => {
+test('gives a non-member a colour that no member has', () => {
   expect(memberColors).not.toContain(getMemberColor(null));
 });

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '../../src/api/generated';
 import { client } from '../../src/api/generated/client.gen';
-import { setAppState } from '../support/device';
+import { submitSignIn, submitSignUpCode, submitSignUpProfile } from '../support/auth';
+import { reopenApp, setAppState } from '../support/device';
 import {
   createOwnerWithProperty,
   createTestUser,
@@ -16,64 +17,49 @@ import { renderApp, restartApp } from '../support/renderApp';
 
 const TIMEOUT_MESSAGE = /This is taking too long/;
 
-async function submitCredentials({ email, password }: { email: string; password: string }) {
-  await fillField('Email', email);
-  await fillField('Password', password);
-  await pressButton('Sign in');
-}
-
-async function requestSignUpCode(email = createUniqueEmail()) {
+async function requestSignUpCode() {
+  const email = createUniqueEmail();
   await renderApp();
-  await pressButton('Create account');
-  await fillField('Your name', 'Sara Lind');
-  await fillField('Email', email);
-  await pressButton('Send code');
-  await screen.findByText('Check your email');
+  await submitSignUpProfile(email);
   return email;
 }
 
-async function submitSignUpCode(code: string, password = 'long-enough') {
-  await fillField('6-digit code', code);
-  await fillField('New password', password);
-  await pressButton('Create account');
-}
-
 describe('sign-in', () => {
-  it('opens the property list, ignoring spaces around the address', async () => {
+  test('opens the property list, ignoring spaces around the address', async () => {
     const { email, password } = await createTestUser();
     await renderApp();
-    await submitCredentials({ email: ` ${email} `, password });
+    await submitSignIn({ email: ` ${email} `, password });
     expect(await screen.findByText('Your properties')).toBeOnTheScreen();
   });
 
-  it('reports a wrong password', async () => {
+  test('reports a wrong password', async () => {
     const { email } = await createTestUser();
     await renderApp();
-    await submitCredentials({ email, password: 'wrong-password' });
+    await submitSignIn({ email, password: 'wrong-password' });
     expect(await screen.findByText('Wrong email or password.')).toBeOnTheScreen();
     expect(screen.queryByText(/You were signed out/)).not.toBeOnTheScreen();
   });
 
-  it('rejects a malformed address without a request', async () => {
+  test('rejects a malformed address without a request', async () => {
     await renderApp();
-    await submitCredentials({ email: 'ingrid', password: 'test-password' });
+    await submitSignIn({ email: 'ingrid', password: 'test-password' });
     expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
     expect(listRequests()).not.toContain('POST /auth/email');
   });
 
-  it('hides the password until asked to show it', async () => {
+  test('hides the password until asked to show it', async () => {
     await renderApp();
     expect(await screen.findByLabelText('Password')).toHaveProp('secureTextEntry', true);
     await pressButton('Show password');
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
   });
 
-  it('succeeds on retry after a timeout', async () => {
+  test('succeeds on retry after a timeout', async () => {
     const user = await createTestUser();
     await renderApp();
     await screen.findByText('or with email');
     setNetworkState('slow');
-    await submitCredentials(user);
+    await submitSignIn(user);
     await screen.findByText(TIMEOUT_MESSAGE);
     setNetworkState('online');
     await pressButton('Try again');
@@ -82,39 +68,39 @@ describe('sign-in', () => {
 });
 
 describe('sign-up', () => {
-  it('creates an account with the mailed code', async () => {
+  test('creates an account with the mailed code', async () => {
     const email = await requestSignUpCode();
     await submitSignUpCode(await readMailedCode(email));
     expect(await screen.findByText('Welcome, Sara')).toBeOnTheScreen();
   });
 
-  it('keeps only the digits of a pasted code', async () => {
+  test('keeps only the digits of a pasted code', async () => {
     await requestSignUpCode();
     await fillField('6-digit code', ' 123 456\n');
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('123456');
   });
 
-  it('keeps the password when the code is wrong', async () => {
+  test('keeps the password when the code is wrong', async () => {
     const code = await readMailedCode(await requestSignUpCode());
     await submitSignUpCode(code === '000000' ? '111111' : '000000', 'long-enough');
     await screen.findByText(/That code is wrong or has expired/);
     expect(screen.getByLabelText('New password')).toHaveDisplayValue('long-enough');
   });
 
-  it('names the minimum length of a password', async () => {
+  test('names the minimum length of a password', async () => {
     await requestSignUpCode();
     await submitSignUpCode('123456', 'short');
     expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
   });
 
-  it('mails a new code on request', async () => {
+  test('mails a new code on request', async () => {
     const email = await requestSignUpCode();
     await pressButton('Send a new code');
     await screen.findByText('A new code is on its way');
     expect(await listMail(email)).toHaveLength(2);
   });
 
-  it('keeps the name when the address is changed', async () => {
+  test('keeps the name when the address is changed', async () => {
     const correctedEmail = createUniqueEmail();
     await requestSignUpCode();
     await pressButton('Change email');
@@ -127,7 +113,7 @@ describe('sign-up', () => {
 });
 
 describe('password reset', () => {
-  it('replaces the password of the address typed on Sign-in', async () => {
+  test('replaces the password of the address typed on Sign-in', async () => {
     const { id, email } = await createTestUser();
     await renderApp();
     await fillField('Email', email);
@@ -144,15 +130,15 @@ describe('password reset', () => {
 });
 
 describe('session', () => {
-  it('survives a restart', async () => {
+  test('survives a restart', async () => {
     const gateways = await renderApp();
-    await submitCredentials(await createTestUser());
+    await submitSignIn(await createTestUser());
     await screen.findByText('Your properties');
     await restartApp(gateways);
     expect(await screen.findByText('Welcome, Ingrid')).toBeOnTheScreen();
   });
 
-  it('is restored in the foreground when the keychain was locked at launch', async () => {
+  test('is restored in the foreground when the keychain was locked at launch', async () => {
     const gateways = createFakeGateways();
     jest
       .spyOn(gateways.tokenStorage, 'getToken')
@@ -164,23 +150,22 @@ describe('session', () => {
     expect(await screen.findByText('Welcome, Ingrid')).toBeOnTheScreen();
   });
 
-  it('returns to Sign-in with a message on a 401', async () => {
+  test('returns to Sign-in with a message on a 401', async () => {
     const user = await createTestUser();
     await renderApp({ user });
     await screen.findByText('Welcome, Ingrid');
     await signOut({ client: user.client });
-    setAppState('background');
-    setAppState('active');
+    reopenApp();
     expect(await screen.findByText('You were signed out. Please sign in again.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
-  it('gives requests a timeout of 15 seconds', async () => {
+  test('gives requests a timeout of 15 seconds', async () => {
     await renderApp();
     expect(client.instance.defaults.timeout).toBe(15_000);
   });
 
-  it('stays signed in after a timeout and loads on retry', async () => {
+  test('stays signed in after a timeout and loads on retry', async () => {
     const { owner } = await createOwnerWithProperty();
     setNetworkState('slow');
     await renderApp({ user: owner });

@@ -37,12 +37,12 @@ function listExchangeRequests() {
 }
 
 describe('provider buttons', () => {
-  it('shows one for each provider of the server', async () => {
+  test('shows one for each provider of the server', async () => {
     await renderApp();
     expect(await screen.findAllByRole('button', { name: /Continue with/ })).toHaveLength(3);
   });
 
-  it('leaves only the email form while offline', async () => {
+  test('leaves only the email form while offline', async () => {
     setNetworkState('offline');
     await renderApp();
     await screen.findByText(/Offline/);
@@ -50,7 +50,7 @@ describe('provider buttons', () => {
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
   });
 
-  it('loads them on retry after a timeout', async () => {
+  test('loads them on retry after a timeout', async () => {
     setNetworkState('slow');
     await renderApp();
     await screen.findByText('Other ways to sign in could not be loaded.');
@@ -61,25 +61,25 @@ describe('provider buttons', () => {
 });
 
 describe('browser result', () => {
-  it('signs in an account whose address the provider vouches for', async () => {
+  test('signs in an account whose address the provider vouches for', async () => {
     await renderApp();
     await continueWithProvider('Google', VERIFIED_ACCOUNT);
     expect(await screen.findByText('Welcome, Freja')).toBeOnTheScreen();
   });
 
-  it("reports a cancellation on the provider's page", async () => {
+  test("reports a cancellation on the provider's page", async () => {
     await renderApp();
     await continueWithProvider('Facebook', { outcome: 'cancel' });
     expect(await screen.findByText('Sign-in with Facebook was cancelled.')).toBeOnTheScreen();
   });
 
-  it('reports a provider error', async () => {
+  test('reports a provider error', async () => {
     await renderApp();
     await continueWithProvider('Google', { outcome: 'error' });
     expect(await screen.findByText(/Sign-in with Google did not work/)).toBeOnTheScreen();
   });
 
-  it('reports a browser that cannot open', async () => {
+  test('reports a browser that cannot open', async () => {
     jest.mocked(openAuthSessionAsync).mockRejectedValueOnce(new Error('No matching activity'));
     await renderApp();
     await pressButton('Continue with Apple');
@@ -88,20 +88,20 @@ describe('browser result', () => {
 });
 
 describe('return URL delivered as a link', () => {
-  it('signs in after the browser reported a dismissal', async () => {
+  test('signs in after the browser reported a dismissal', async () => {
     await renderApp();
     openDeepLink(await submitConsent(await dismissGoogleSignIn(), VERIFIED_ACCOUNT));
     expect(await screen.findByText('Welcome, Freja')).toBeOnTheScreen();
   });
 
-  it('signs in when the link restarts the app', async () => {
+  test('signs in when the link restarts the app', async () => {
     const gateways = await renderApp();
     setLaunchUrl(await submitConsent(await dismissGoogleSignIn(), VERIFIED_ACCOUNT));
     await restartApp(gateways);
     expect(await screen.findByText('Welcome, Freja')).toBeOnTheScreen();
   });
 
-  it('exchanges a code once when it arrives twice', async () => {
+  test('exchanges a code once when it arrives twice', async () => {
     await renderApp();
     const returnUrl = await submitConsent(await dismissGoogleSignIn(), VERIFIED_ACCOUNT);
     openDeepLink(returnUrl);
@@ -110,7 +110,7 @@ describe('return URL delivered as a link', () => {
     expect(listExchangeRequests()).toHaveLength(1);
   });
 
-  it('ignores a link with another state', async () => {
+  test('ignores a link with another state', async () => {
     await renderApp();
     const authorizationUrl = await dismissGoogleSignIn();
     openDeepLink('app.kabino://oauth?state=other&code=other');
@@ -121,14 +121,14 @@ describe('return URL delivered as a link', () => {
 });
 
 describe('email step', () => {
-  it('suggests the address that the provider does not vouch for', async () => {
+  test('suggests the address that the provider does not vouch for', async () => {
     await renderApp();
     await continueWithProvider('Google', { subject: 'google-lukas' });
     await screen.findByText('Confirm your email');
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('lukas@example.org');
   });
 
-  it('signs in as soon as the mailed code is entered', async () => {
+  test('signs in as soon as the mailed code is entered', async () => {
     // Both presets share one server, where an account needs the email step only once.
     const subject = Platform.OS === 'ios' ? 'facebook-henri' : 'facebook-giulia';
     const email = createUniqueEmail();

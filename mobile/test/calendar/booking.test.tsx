@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { listInvites } from '../../src/api/generated';
 import {
@@ -16,9 +16,8 @@ import {
   createUniqueEmail,
   type TestUser,
 } from '../support/factories';
-import { fillField, pressButton } from '../support/interactions';
-import { setNetworkState } from '../support/network';
-import { pauseRequests } from '../support/pauseRequests';
+import { fillField, pressButton, selectOption } from '../support/interactions';
+import { pauseRequests, resumeRequests, setNetworkState } from '../support/network';
 
 async function openBookingForm(user: TestUser) {
   const gateways = await openNextMonth(user);
@@ -41,7 +40,7 @@ test('saves the chosen member, the title and the note', async () => {
   const viewer = await addMember(owner, property, 'viewer');
   await openBookingForm(owner);
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Ole Dahl' }));
+  await selectOption('Ole Dahl');
   await fillField('Title (optional)', 'Berry weekend');
   await fillField('Note', 'We bring firewood.');
   await pressButton('Save');
@@ -80,7 +79,7 @@ test('reports a save that fails after the form was closed', async () => {
   const { owner, property } = await createOwnerWithProperty();
   await createTestStay(owner, property, getNextMonthRange(5, 8));
   await openBookingForm(owner);
-  const resumeRequests = pauseRequests();
+  pauseRequests();
   await pressButton('Save');
   await screen.findByRole('button', { name: 'Save', busy: true });
 

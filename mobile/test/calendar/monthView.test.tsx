@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getYear } from '../../src/lib/dates';
+import { MONTHS } from '../../src/lib/months';
 import {
   findDay,
   getNextMonthDate,
@@ -11,7 +12,7 @@ import {
 } from '../support/calendar';
 import { getDateFromToday, getDateInMonth } from '../support/dates';
 import { createOwnerWithProperty, createTestStay } from '../support/factories';
-import { pressButton } from '../support/interactions';
+import { pressButton, swipeToPage } from '../support/interactions';
 import { listRequests } from '../support/network';
 
 function findMonthHeading(date: string) {
@@ -50,12 +51,9 @@ test('makes no request for a swipe within a year', async () => {
 
 test('keeps the month when the pager reports offset 0', async () => {
   const { owner } = await createOwnerWithProperty();
-  const size = { width: 390, height: 350 };
   await openNextMonth(owner);
 
-  fireEvent.scroll(screen.getByTestId('month-pager'), {
-    nativeEvent: { contentOffset: { x: 0, y: 0 }, contentSize: size, layoutMeasurement: size },
-  });
+  await swipeToPage('month-pager', 0, MONTHS.length);
 
   expect(await findMonthHeading(getNextMonthDate(1))).toBeOnTheScreen();
 });

@@ -202,7 +202,7 @@ describe('viewer', () => {
     await pressDay(getNextMonthDate(6));
 
     expect(screen.getByRole('button', { name: /^Roof repair/ })).toBeOnTheScreen();
-    expect(screen.queryByText(/^(Book|Block|Mark available)$/)).toBeNull();
+    expect(screen.queryByText(/^(Book|Block|Mark available)$/)).not.toBeOnTheScreen();
   });
 
   test('acceptance check 5: hides Edit and Delete in Stay detail', async () => {
@@ -211,6 +211,6 @@ describe('viewer', () => {
     await pressStayBar('Roof repair');
 
     await screen.findByRole('heading', { name: 'Roof repair' });
-    expect(screen.queryByText(/^(Edit|Delete)$/)).toBeNull();
+    expect(screen.queryByText(/^(Edit|Delete)$/)).not.toBeOnTheScreen();
   });
 });

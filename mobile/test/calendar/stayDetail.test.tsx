@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { deleteStay, updateStay, type CreateStayRequest, type Stay } from '../../src/api/generated';
+import { screen, waitFor } from '@testing-library/react-native';
+import { updateStay, type CreateStayRequest, type Stay } from '../../src/api/generated';
 import {
   findAvailableDay,
   findDay,
@@ -10,9 +10,9 @@ import {
   pressStayBar,
   selectNextMonthRange,
 } from '../support/calendar';
-import { createOwnerWithProperty, createTestStay } from '../support/factories';
-import { fillField, pressButton } from '../support/interactions';
-import { pauseRequests } from '../support/pauseRequests';
+import { createOwnerWithProperty, createTestStay, deleteTestStay } from '../support/factories';
+import { fillField, pressButton, selectOption } from '../support/interactions';
+import { pauseRequests, resumeRequests } from '../support/network';
 
 async function openCalendarWithStay(fields: Partial<CreateStayRequest> = {}) {
   const { owner, property } = await createOwnerWithProperty();
@@ -76,7 +76,7 @@ describe('Stay detail', () => {
   test('reports a deletion that fails after the sheet was closed', async () => {
     const { dialog, editOnOtherDevice } = await openCalendarWithStay();
     await findDay(getNextMonthDate(5), 'booked, Ingrid Berg');
-    const resumeRequests = pauseRequests();
+    pauseRequests();
     await pressStayBar('Ingrid Berg');
     await pressButton('Delete');
     await dialog.pressConfirm();
@@ -100,11 +100,7 @@ describe('Stay detail', () => {
 
   test('reports a stay that was deleted on another device', async () => {
     const { owner, stay } = await openCalendarWithStay();
-    await deleteStay({
-      client: owner.client,
-      path: { id: stay.id },
-      query: { version: stay.version },
-    });
+    await deleteTestStay(owner, stay);
 
     await pressStayBar('Ingrid Berg');
 
@@ -138,8 +134,8 @@ describe('Edit', () => {
     const { owner, listStays } = await openCalendarWithStay({ kind: 'blocked' });
     await openEditForm('Blocked');
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Booked' }));
-    fireEvent.press(await screen.findByRole('radio', { name: 'Ingrid Berg' }));
+    await selectOption('Booked');
+    await selectOption('Ingrid Berg');
     await saveForm();
 
     expect(await listStays()).toMatchObject([{ kind: 'booked', guestUserId: owner.id }]);

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { setAppState } from '../support/device';
-import { fillField, pressButton } from '../support/interactions';
+import { screen } from '@testing-library/react-native';
+import { reopenApp } from '../support/device';
+import { fillField, pressButton, selectOption } from '../support/interactions';
 import { setNetworkState } from '../support/network';
-import { renderHouseInfo } from './openHouseInfo';
+import { renderHouseInfo } from '../support/renderHouseInfo';
 
 const PLUMBER = { label: 'Plumber', phone: '912 34 567' };
 
@@ -74,8 +74,7 @@ describe('stale save', () => {
   test('does not overwrite an edit that a background refetch loaded', async () => {
     const { updateOnServer, fetchProperty } = await renderRulesDraft();
     await updateOnServer({ houseRules: 'No dogs.' });
-    setAppState('background');
-    setAppState('active');
+    reopenApp();
     await screen.findByText('No dogs.', { includeHiddenElements: true });
     await pressButton('Save');
     await screen.findByText('Their version');
@@ -107,7 +106,7 @@ describe('address and facts', () => {
     await renderHouseInfo();
     await pressButton('Edit address & facts');
     await pressButton(/Heating/);
-    fireEvent.press(await screen.findByRole('radio', { name: 'Something else' }));
+    await selectOption('Something else');
     await fillField('How is it heated?', 'Pellets');
     await saveForm();
     expect(await screen.findByText('Pellets')).toBeOnTheScreen();

@@ -3,10 +3,10 @@ import { setStringAsync } from 'expo-clipboard';
 import { Linking, ScrollView } from 'react-native';
 import { addMember } from '../support/factories';
 import { createTestHouse } from '../support/houseInfo';
-import { pressButton } from '../support/interactions';
+import { pressButton, toggleCheckbox } from '../support/interactions';
 import { setNetworkState } from '../support/network';
 import { renderApp, restartApp } from '../support/renderApp';
-import { openHouseInfo, renderHouseInfo } from './openHouseInfo';
+import { openHouseInfo, renderHouseInfo } from '../support/renderHouseInfo';
 
 const emergencyContacts = [{ label: 'Plumber', phone: '+47 912 34 567' }];
 const checkOutNotes = 'Before you go:\n- Water off\n- Lock up';
@@ -58,7 +58,7 @@ test('disables every Edit button offline', async () => {
 test('keeps an item that was checked offline after a restart', async () => {
   const { gateways } = await renderHouseInfo({ checkOutNotes });
   setNetworkState('offline');
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Water off' }));
+  await toggleCheckbox('Water off');
   await restartApp(gateways);
   await openHouseInfo();
   await screen.findByText('1 of 2 done');
@@ -67,7 +67,7 @@ test('keeps an item that was checked offline after a restart', async () => {
 
 test('clears a checklist', async () => {
   await renderHouseInfo({ checkOutNotes });
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Water off' }));
+  await toggleCheckbox('Water off');
   await pressButton('Clear ticks');
   expect(screen.getByRole('checkbox', { name: 'Water off' })).not.toBeChecked();
 });

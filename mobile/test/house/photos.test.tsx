@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { updatePhoto } from '../../src/api/generated';
 import { createTestHouse } from '../support/houseInfo';
-import { fillField, pressButton } from '../support/interactions';
-import { setNetworkState } from '../support/network';
+import { fillField, pressButton, swipeToPage } from '../support/interactions';
+import { pauseRequests, resumeRequests, setNetworkState } from '../support/network';
 import { stubPickedImages } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
-import { openHouseInfo, renderHouseInfo } from './openHouseInfo';
+import { openHouseInfo, renderHouseInfo } from '../support/renderHouseInfo';
 
 async function renderPhotoEditor(photoCount = 0) {
   const house = await renderHouseInfo({}, photoCount);
@@ -27,17 +27,6 @@ async function failUpload(networkState: 'timeout' | 'responseTimeout') {
   setNetworkState('online');
 }
 
-function swipeToPhoto(photoIndex: number) {
-  const pageSize = { width: 390, height: 220 };
-  fireEvent.scroll(screen.getByTestId('photo-pager'), {
-    nativeEvent: {
-      contentOffset: { x: photoIndex * pageSize.width, y: 0 },
-      contentSize: { ...pageSize, width: 3 * pageSize.width },
-      layoutMeasurement: pageSize,
-    },
-  });
-}
-
 describe('upload', () => {
   test('stores several picked photos', async () => {
     const { fetchPhotoIds } = await renderPhotoEditor();
@@ -47,19 +36,15 @@ describe('upload', () => {
   });
 
   test('shows a progress bar for each unfinished upload', async () => {
-    const { gateways } = await renderPhotoEditor();
-    let resumeUpload = () => {};
-    const pausedUpload = new Promise<void>((resolve) => (resumeUpload = resolve));
-    jest.spyOn(gateways.upload, 'appendFile').mockImplementationOnce(async (formData, file) => {
-      await pausedUpload;
-      await gateways.upload.appendFile(formData, file);
-    });
+    await renderPhotoEditor();
+    pauseRequests();
+
     await addPhotos(2);
     expect(await screen.findAllByRole('progressbar', { name: /upload/i })).toHaveLength(2);
 
-    resumeUpload();
+    resumeRequests();
     await screen.findByText('2 photos added');
-    expect(screen.queryByRole('progressbar', { name: /upload/i })).toBeNull();
+    expect(screen.queryByRole('progressbar', { name: /upload/i })).not.toBeOnTheScreen();
   });
 
   test.each(['timeout', 'responseTimeout'] as const)(
@@ -101,7 +86,7 @@ describe('upload', () => {
     });
     await addPhotos(1);
     await screen.findByText('That file is not a photo that Kabino can read.');
-    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
   });
 
   test('explains the limit for the 21st photo', async () => {
@@ -159,7 +144,7 @@ describe('editing', () => {
 describe('viewing', () => {
   test('counts the photos of the hero as they are swiped', async () => {
     await renderHouseInfo({}, 3);
-    swipeToPhoto(2);
+    await swipeToPage('photo-pager', 2, 3);
     expect(await screen.findByText('3 / 3')).toBeOnTheScreen();
   });
 
@@ -181,6 +166,6 @@ describe('viewing', () => {
     await renderHouseInfo({}, 1);
     await pressButton('Photo 1 of 1');
     await screen.findByRole('button', { name: 'Close' });
-    expect(screen.queryByRole('button', { name: 'Next photo' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Next photo' })).not.toBeOnTheScreen();
   });
 });

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { getProperty, listInvites, listProperties } from '../../src/api/generated';
+import { listInvites, listProperties } from '../../src/api/generated';
 import { TIME_ZONE } from '../support/dates';
-import { createTestUser, createUniqueEmail } from '../support/factories';
-import { fillField, pressButton } from '../support/interactions';
+import { createTestUser, createUniqueEmail, fetchTestProperty } from '../support/factories';
+import { fillField, pressButton, selectOption, toggleCheckbox } from '../support/interactions';
 import { setNetworkState } from '../support/network';
 import { stubPickedImages } from '../support/pickers';
 import { renderApp } from '../support/renderApp';
@@ -39,7 +39,7 @@ async function renderSetup(position: number) {
     const { data } = await listProperties({ client });
     return Promise.all(
       data.map(async ({ id }) => ({
-        ...(await getProperty({ client, path: { id } })).data,
+        ...(await fetchTestProperty(user, { id })),
         invites: (await listInvites({ client, query: { propertyId: id } })).data,
       })),
     );
@@ -64,7 +64,7 @@ test('requires a name', async () => {
   await fillField('Property name', '  ');
   await pressButton('Next');
   expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Skip' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Skip' })).not.toBeOnTheScreen();
 });
 
 test("uses the device's time zone", async () => {
@@ -99,8 +99,8 @@ test('saves the address and key facts', async () => {
   await fillField('Size in square metres', '84,5');
   await pressButton('Rooms: more');
   await pressButton(/Heating/);
-  fireEvent.press(await screen.findByRole('radio', { name: 'Wood' }));
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Sauna' }));
+  await selectOption('Wood');
+  await toggleCheckbox('Sauna');
   await pressButton('Add your own');
   await fillField('What else is there?', 'Kayak');
   await pressButton('Add');
@@ -158,7 +158,7 @@ test('returns to a failed upload instead of finishing', async () => {
 
 test('saves the booking window on Finish', async () => {
   const { fetchProperties } = await renderSetup(4);
-  fireEvent.press(screen.getByText('6 months'));
+  await selectOption('6 months');
   await pressButton('Finish');
   await findCalendar();
   expect(await fetchProperties()).toMatchObject([{ bookingWindowMonths: 6 }]);
@@ -176,7 +176,7 @@ test('invites an address that was typed but not sent on Finish', async () => {
   const email = createUniqueEmail();
   const { fetchProperties } = await renderSetup(4);
   await fillField('Email', email);
-  fireEvent.press(screen.getByRole('radio', { name: /Maintainer/ }));
+  await selectOption(/Maintainer/);
   await pressButton('Finish');
   await findCalendar();
   expect(await fetchProperties()).toMatchObject([{ invites: [{ email, role: 'maintainer' }] }]);
@@ -216,7 +216,7 @@ test('skips saved facts without confirmation', async () => {
 
 test('asks before Skip drops a changed booking window', async () => {
   const { dialog } = await renderSetup(4);
-  fireEvent.press(screen.getByText('6 months'));
+  await selectOption('6 months');
   await pressButton('Skip');
   expect((await dialog.findDialog()).title).toBe('Discard your changes?');
 });

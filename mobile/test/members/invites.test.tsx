@@ -1,11 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createInvite, listInvites } from '../../src/api/generated';
-import { addMember, createOwnerWithProperty, createUniqueEmail } from '../support/factories';
-import { fillField, pressButton } from '../support/interactions';
-import { renderPropertyScreen, selectOption, setRole } from '../support/members';
+import { listInvites } from '../../src/api/generated';
+import { submitSignUpCode, submitSignUpProfile } from '../support/auth';
+import {
+  addMember,
+  createOwnerWithProperty,
+  createTestInvite,
+  createUniqueEmail,
+} from '../support/factories';
+import { fillField, pressButton, selectOption } from '../support/interactions';
+import { setRole } from '../support/members';
 import { setNetworkState } from '../support/network';
 import { listMail, readMailedCode } from '../support/outbox';
-import { renderApp } from '../support/renderApp';
+import { renderApp, renderPropertyScreen } from '../support/renderApp';
 
 async function submitInvite(email: string) {
   await pressButton('Invite someone');
@@ -14,23 +20,9 @@ async function submitInvite(email: string) {
   await pressButton('Send invite');
 }
 
-async function signUp(email: string) {
-  await pressButton('Create account');
-  await fillField('Your name', 'Sara Lind');
-  await fillField('Email', email);
-  await pressButton('Send code');
-  await screen.findByText('Check your email');
-  await fillField('6-digit code', await readMailedCode(email));
-  await fillField('New password', 'test-password');
-  await pressButton('Create account');
-}
-
 async function renderPendingInvite(email = createUniqueEmail('sara')) {
   const { owner, property } = await createOwnerWithProperty();
-  await createInvite({
-    client: owner.client,
-    body: { propertyId: property.id, email, role: 'viewer' },
-  });
+  await createTestInvite(owner, property, email);
   const { dialog } = await renderPropertyScreen(owner, 'Members');
   await screen.findByText(email);
   return { owner, property, email, dialog };
@@ -46,7 +38,8 @@ test('acceptance check 6: an invitee signs up and joins with the invited role', 
   await screen.unmountAsync();
 
   await renderApp();
-  await signUp(email);
+  await submitSignUpProfile(email);
+  await submitSignUpCode(await readMailedCode(email));
   expect(await screen.findByRole('button', { name: /Solbakken/ })).toHaveTextContent(/Maintainer/);
   await screen.unmountAsync();
 

@@ -1,11 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import type { Role } from '../../src/api/generated';
 import { fetchUrl } from '../support/apiClient';
 import { setFontScale } from '../support/device';
 import { addMember, createOwnerWithProperty } from '../support/factories';
-import { pressButton } from '../support/interactions';
-import { findMembership, renderPropertyScreen, selectOption, setRole } from '../support/members';
+import { pressButton, selectOption, setSwitch } from '../support/interactions';
+import { findMembership, setRole } from '../support/members';
 import { listRequests, setNetworkState } from '../support/network';
+import { renderPropertyScreen } from '../support/renderApp';
 
 /** Ingrid Berg owns the property and Ole Dahl has `role`. */
 async function createSharedProperty(role: Role) {
@@ -164,7 +165,7 @@ describe('removal', () => {
   test('keeps the feed link when the switch is off', async () => {
     const { property } = await renderRemovalConfirmation();
 
-    fireEvent(screen.getByLabelText('Also reset the calendar link'), 'valueChange', false);
+    await setSwitch('Also reset the calendar link', false);
     await confirmRemoval();
 
     expect((await fetchUrl(property.feedUrl)).status).toBe(200);

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { deletePhoto, deleteProperty, removeMember, signOut } from '../../src/api/generated';
 import { client } from '../../src/api/generated/client.gen';
+import { submitSignOut } from '../support/auth';
 import {
   findDay,
   getNextMonthDate,
@@ -11,30 +12,20 @@ import {
   selectNextMonthRange,
   swipeToMonth,
 } from '../support/calendar';
-import { setAppState } from '../support/device';
+import { reopenApp } from '../support/device';
 import { addMember, createOwnerWithProperty, createTestStay } from '../support/factories';
 import type { FakeGateways } from '../support/fakeGateways';
 import { createTestHouse } from '../support/houseInfo';
 import { pressButton } from '../support/interactions';
 import { findMembership } from '../support/members';
-import { listRequests, setNetworkState } from '../support/network';
-import {
-  listAccountKeys,
-  readAccountStorage,
-  renderCachedApp,
-  submitSignOut,
-} from '../support/offline';
+import { listRequests, pauseRequests, setNetworkState } from '../support/network';
+import { listAccountKeys, readAccountStorage, renderCachedApp } from '../support/offline';
 import { renderApp, restartApp } from '../support/renderApp';
 
 async function restartOffline(gateways: FakeGateways) {
   setNetworkState('offline');
   await restartApp(gateways);
   await pressButton(/Solbakken/);
-}
-
-function reopenApp() {
-  setAppState('background');
-  setAppState('active');
 }
 
 /** Starts the app with a property's data, two photos and a checklist on the device. */
@@ -80,7 +71,7 @@ describe('cold start', () => {
     const { owner, property } = await createOwnerWithProperty();
     await createTestStay(owner, property);
     const gateways = await renderCachedApp(owner);
-    client.instance.interceptors.request.use(() => new Promise(() => {}));
+    pauseRequests();
 
     await restartApp(gateways);
     await pressButton(/Solbakken/);
@@ -97,8 +88,6 @@ describe('cold start', () => {
 
     await waitFor(async () => expect(await readAccountStorage()).toContain('in the shed'));
   });
-
-  afterEach(() => client.instance.interceptors.request.clear());
 });
 
 describe('photos', () => {

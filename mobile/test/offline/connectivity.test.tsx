@@ -10,7 +10,7 @@ import {
   selectNextMonthRange,
   swipeToMonth,
 } from '../support/calendar';
-import { setAppState } from '../support/device';
+import { reopenApp } from '../support/device';
 import { createOwnerWithProperty, createTestStay } from '../support/factories';
 import { fillField, pressButton } from '../support/interactions';
 import { listRequests, setNetworkState } from '../support/network';
@@ -72,8 +72,7 @@ test('probes the server on return to the foreground', async () => {
   await renderCachedApp((await createOwnerWithProperty()).owner);
   const probeCount = countProbes();
 
-  setAppState('background');
-  setAppState('active');
+  reopenApp();
 
   await waitFor(() => expect(countProbes()).toBe(probeCount + 1));
 });

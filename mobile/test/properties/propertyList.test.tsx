@@ -1,13 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { RefreshControl } from 'react-native';
-import { createInvite, listProperties } from '../../src/api/generated';
+import { listProperties } from '../../src/api/generated';
+import { submitSignIn } from '../support/auth';
 import { getDateFromToday } from '../support/dates';
-import { getServerUrl } from '../support/devServer';
 import { openDeepLink, setAppState, setLaunchUrl } from '../support/device';
+import { getServerUrl } from '../support/devServer';
 import {
   addMember,
   createOwnerWithProperty,
+  createTestInvite,
   createTestStay,
   createTestUser,
   createUniqueEmail,
@@ -20,12 +22,9 @@ import { renderApp } from '../support/renderApp';
 
 const JOINED_BANNER = 'You joined Fjellro as a viewer';
 
-async function createTestInvite(email = createUniqueEmail()) {
+async function inviteToNewProperty(email = createUniqueEmail()) {
   const { owner, property } = await createOwnerWithProperty({ name: 'Fjellro' });
-  await createInvite({
-    client: owner.client,
-    body: { propertyId: property.id, email, role: 'viewer' },
-  });
+  await createTestInvite(owner, property, email);
   const token = await readInviteToken(email);
   return { token, link: `app.kabino://invite/${token}` };
 }
@@ -38,7 +37,7 @@ async function renderEmptyList() {
 }
 
 describe('property card', () => {
-  it("shows the name and the user's role", async () => {
+  test("shows the name and the user's role", async () => {
     const { owner, property } = await createOwnerWithProperty();
     await renderApp({ user: await addMember(owner, property, 'maintainer') });
     expect(await screen.findByRole('button', { name: /Solbakken/ })).toHaveTextContent(
@@ -46,20 +45,20 @@ describe('property card', () => {
     );
   });
 
-  it('says that a property without stays is free', async () => {
+  test('says that a property without stays is free', async () => {
     const { owner } = await createOwnerWithProperty();
     await renderApp({ user: owner });
     expect(await screen.findByText('Free tonight')).toBeOnTheScreen();
   });
 
-  it("shows the user's next stay", async () => {
+  test("shows the user's next stay", async () => {
     const { owner, property } = await createOwnerWithProperty();
     await createTestStay(owner, property);
     await renderApp({ user: owner });
     expect(await screen.findByText(/^Your next stay: \d.* – \d/)).toBeOnTheScreen();
   });
 
-  it('names the guest who is there', async () => {
+  test('names the guest who is there', async () => {
     const { owner, property } = await createOwnerWithProperty();
     await createTestStay(owner, property, { startDate: getDateFromToday(0) });
     await renderApp({ user: await addMember(owner, property, 'viewer') });
@@ -68,7 +67,7 @@ describe('property card', () => {
 });
 
 describe('pull to refresh', () => {
-  it('ends although the system never supplies a push token', async () => {
+  test('ends although the system never supplies a push token', async () => {
     const gateways = createFakeGateways();
     gateways.push.permission = 'granted';
     const getDeviceToken = jest
@@ -83,31 +82,31 @@ describe('pull to refresh', () => {
 });
 
 describe("invite to the user's address", () => {
-  it('is accepted when the app starts', async () => {
+  test('is accepted when the app starts', async () => {
     const user = await createTestUser();
-    await createTestInvite(user.email);
+    await inviteToNewProperty(user.email);
     await renderApp({ user });
     expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
   });
 
-  it('is accepted when the app returns to the foreground', async () => {
+  test('is accepted when the app returns to the foreground', async () => {
     const user = await renderEmptyList();
     setAppState('background');
-    await createTestInvite(user.email);
+    await inviteToNewProperty(user.email);
     setAppState('active');
     expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
   });
 
-  it('is accepted on pull to refresh', async () => {
+  test('is accepted on pull to refresh', async () => {
     const user = await renderEmptyList();
-    await createTestInvite(user.email);
+    await inviteToNewProperty(user.email);
     fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
     expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
   });
 
-  it('has a banner whose dismissal reaches the server', async () => {
+  test('has a banner whose dismissal reaches the server', async () => {
     const user = await createTestUser();
-    await createTestInvite(user.email);
+    await inviteToNewProperty(user.email);
     await renderApp({ user });
     await pressButton('Dismiss');
     await waitFor(async () => {
@@ -118,8 +117,8 @@ describe("invite to the user's address", () => {
 });
 
 describe('"I have an invite"', () => {
-  it('joins with a token', async () => {
-    const { token } = await createTestInvite();
+  test('joins with a token', async () => {
+    const { token } = await inviteToNewProperty();
     const { owner } = await createOwnerWithProperty();
     await renderApp({ user: owner });
     await pressButton('Add or join');
@@ -129,8 +128,8 @@ describe('"I have an invite"', () => {
     expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
   });
 
-  it('joins with a link from the clipboard', async () => {
-    const { token } = await createTestInvite();
+  test('joins with a link from the clipboard', async () => {
+    const { token } = await inviteToNewProperty();
     jest.mocked(getStringAsync).mockResolvedValueOnce(`${getServerUrl()}/invite/${token}`);
     await renderEmptyList();
     await pressButton('I have an invite');
@@ -140,7 +139,7 @@ describe('"I have an invite"', () => {
     expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
   });
 
-  it('reports an unknown token and keeps the input', async () => {
+  test('reports an unknown token and keeps the input', async () => {
     await renderEmptyList();
     await pressButton('I have an invite');
     await fillField('Invite code or link', 'unknown');
@@ -151,40 +150,38 @@ describe('"I have an invite"', () => {
 });
 
 describe('invite link', () => {
-  it('joins when it starts the app', async () => {
-    setLaunchUrl((await createTestInvite()).link);
+  test('joins when it starts the app', async () => {
+    setLaunchUrl((await inviteToNewProperty()).link);
     await renderApp({ user: await createTestUser() });
     expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
   });
 
-  it('joins and returns to the list from another screen', async () => {
-    const { link } = await createTestInvite();
+  test('joins and returns to the list from another screen', async () => {
+    const { link } = await inviteToNewProperty();
     await renderEmptyList();
     await pressButton('Settings');
     openDeepLink(link);
     expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
   });
 
-  it('is announced on Sign-in and held until after it', async () => {
+  test('is announced on Sign-in and held until after it', async () => {
     const user = await createTestUser();
-    setLaunchUrl((await createTestInvite()).link);
+    setLaunchUrl((await inviteToNewProperty()).link);
     await renderApp();
     await screen.findByText(/You have an invite/);
-    await fillField('Email', user.email);
-    await fillField('Password', user.password);
-    await pressButton('Sign in');
+    await submitSignIn(user);
     expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
   });
 
-  it('succeeds when sign-up has already accepted the invite', async () => {
+  test('succeeds when sign-up has already accepted the invite', async () => {
     const email = createUniqueEmail();
-    setLaunchUrl((await createTestInvite(email)).link);
+    setLaunchUrl((await inviteToNewProperty(email)).link);
     await renderApp({ user: await createTestUser({ email }) });
     expect(await screen.findByText('You’re in')).toBeOnTheScreen();
   });
 
-  it('joins on retry after a timeout', async () => {
-    const { link } = await createTestInvite();
+  test('joins on retry after a timeout', async () => {
+    const { link } = await inviteToNewProperty();
     await renderEmptyList();
     setNetworkState('responseTimeout');
     openDeepLink(link);
@@ -194,7 +191,7 @@ describe('invite link', () => {
     expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
   });
 
-  it('reports an unknown token', async () => {
+  test('reports an unknown token', async () => {
     await renderEmptyList();
     openDeepLink('app.kabino://invite/unknown');
     expect(await screen.findByText(/This invite has expired/)).toBeOnTheScreen();

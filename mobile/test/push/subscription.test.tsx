@@ -1,24 +1,26 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getAccount, getProperty, type Property } from '../../src/api/generated';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getAccount, type Property } from '../../src/api/generated';
 import { client } from '../../src/api/generated/client.gen';
+import { submitSignIn, submitSignOut } from '../support/auth';
 import { setAppState } from '../support/device';
 import {
   addMember,
   createOwnerWithProperty,
   createTestProperty,
   createTestStay,
+  fetchTestProperty,
   type TestUser,
 } from '../support/factories';
 import { pressButton } from '../support/interactions';
 import { setNetworkState } from '../support/network';
-import { renderCachedApp, submitSignIn, submitSignOut } from '../support/offline';
-import { renderApp, restartApp } from '../support/renderApp';
+import { renderCachedApp } from '../support/offline';
 import {
   createSubscriber,
   findPushPayload,
   renderRegisteredApp,
   renderWithPermission,
-} from './pushFactories';
+} from '../support/push';
+import { renderApp, restartApp } from '../support/renderApp';
 
 const OFFER_TITLE = 'Know when plans change';
 
@@ -28,12 +30,8 @@ function getSwitchValue(label: string) {
   return props.on ?? props.value;
 }
 
-async function setSwitch(label: string, value: boolean) {
-  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
-}
-
-async function fetchPushEnabled(user: TestUser, { id }: Property) {
-  return (await getProperty({ client: user.client, path: { id } })).data.pushEnabled;
+async function fetchPushEnabled(user: TestUser, property: Property) {
+  return (await fetchTestProperty(user, property)).pushEnabled;
 }
 
 describe('Settings', () => {

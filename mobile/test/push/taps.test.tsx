@@ -1,26 +1,28 @@
 import { screen } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { deleteStay, updateStay, type Property, type Stay } from '../../src/api/generated';
+import { updateStay, type Property, type Stay } from '../../src/api/generated';
+import { submitSignIn } from '../support/auth';
 import { openNextMonth, selectNextMonthRange } from '../support/calendar';
-import { getDateInMonth } from '../support/dates';
+import { getRangeInMonth } from '../support/dates';
 import { setAppState } from '../support/device';
 import {
   createOwnerWithProperty,
   createTestProperty,
   createTestStay,
   createTestUser,
+  deleteTestStay,
   type TestUser,
 } from '../support/factories';
 import { createFakeGateways, type FakeGateways } from '../support/fakeGateways';
 import { fillField, pressButton } from '../support/interactions';
 import { setNetworkState } from '../support/network';
-import { renderCachedApp, submitSignIn } from '../support/offline';
+import { renderCachedApp } from '../support/offline';
+import { createSubscriber, findPushPayload, renderRegisteredApp } from '../support/push';
 import { renderApp } from '../support/renderApp';
-import { createSubscriber, findPushPayload, renderRegisteredApp } from './pushFactories';
 
 const NOTE = 'We bring firewood.';
-const DATES = { startDate: getDateInMonth(3, 10), endDate: getDateInMonth(3, 12) };
+const DATES = getRangeInMonth(3, 10, 12);
 
 function createNotifiedStay(owner: TestUser, property: Property) {
   return createTestStay(owner, property, { ...DATES, note: NOTE });
@@ -108,11 +110,7 @@ test('says that a deleted stay was removed', async () => {
   const { owner, property } = await createOwnerWithProperty();
   const stay = await createNotifiedStay(owner, property);
   const gateways = await renderCachedApp(owner);
-  await deleteStay({
-    client: owner.client,
-    path: { id: stay.id },
-    query: { version: stay.version },
-  });
+  await deleteTestStay(owner, stay);
 
   tapNotification(gateways, stay);
 

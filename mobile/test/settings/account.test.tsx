@@ -8,8 +8,7 @@ import {
   signInTestUser,
   type TestUser,
 } from '../support/factories';
-import { fillField, pressButton } from '../support/interactions';
-import { selectOption } from '../support/members';
+import { fillField, pressButton, selectOption } from '../support/interactions';
 import { setNetworkState } from '../support/network';
 import { renderApp, restartApp } from '../support/renderApp';
 

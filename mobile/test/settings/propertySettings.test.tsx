@@ -1,18 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { getProperty, listProperties, updatePropertySettings } from '../../src/api/generated';
-import { addMember, createOwnerWithProperty } from '../support/factories';
-import { fillField, pressButton } from '../support/interactions';
-import { renderPropertyScreen, selectOption, setRole } from '../support/members';
+import { listProperties, updatePropertySettings } from '../../src/api/generated';
+import { addMember, createOwnerWithProperty, fetchTestProperty } from '../support/factories';
+import { fillField, pressButton, selectOption } from '../support/interactions';
+import { setRole } from '../support/members';
 import { setNetworkState } from '../support/network';
+import { renderPropertyScreen } from '../support/renderApp';
 
 async function renderAsOwner() {
   const { owner, property } = await createOwnerWithProperty();
   await renderPropertyScreen(owner, 'Settings');
   await screen.findByText('Booking window · Solbakken');
   const requestOptions = { client: owner.client, path: { id: property.id } };
-  const fetchProperty = async () => (await getProperty(requestOptions)).data;
+  const fetchProperty = () => fetchTestProperty(owner, property);
   return { owner, property, requestOptions, fetchProperty };
 }
 

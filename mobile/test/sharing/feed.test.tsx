@@ -1,10 +1,15 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
-import { getProperty, resetFeed } from '../../src/api/generated';
-import { getNextMonthRange, openNextMonth, pressStayBar } from '../support/calendar';
+import { resetFeed } from '../../src/api/generated';
 import { fetchUrl } from '../support/apiClient';
-import { addMember, createOwnerWithProperty, createTestStay } from '../support/factories';
+import { getNextMonthRange, openNextMonth, pressStayBar } from '../support/calendar';
+import {
+  addMember,
+  createOwnerWithProperty,
+  createTestStay,
+  fetchTestProperty,
+} from '../support/factories';
 import { pressButton } from '../support/interactions';
 import { setNetworkState } from '../support/network';
 import { renderApp } from '../support/renderApp';
@@ -73,7 +78,7 @@ describe('Reset link', () => {
   test('is hidden from a maintainer', async () => {
     const { owner, property } = await createOwnerWithProperty();
     await openSharing(await addMember(owner, property, 'maintainer'));
-    expect(screen.queryByText('Reset link')).toBeNull();
+    expect(screen.queryByText('Reset link')).not.toBeOnTheScreen();
   });
 });
 
@@ -98,9 +103,8 @@ describe('the notice after a reset', () => {
     const { viewer, property } = await openCalendarAfterReset();
     await pressButton('Dismiss');
     await waitFor(async () => {
-      const { data } = await getProperty({ client: viewer.client, path: { id: property.id } });
-      expect(data.notices).toEqual([]);
-      expect(screen.queryByText(/^The calendar link was reset/)).toBeNull();
+      expect((await fetchTestProperty(viewer, property)).notices).toEqual([]);
+      expect(screen.queryByText(/^The calendar link was reset/)).not.toBeOnTheScreen();
     });
   });
 });

@@ -183,6 +183,6 @@ describe('picking a file', () => {
   test('is hidden from a viewer', async () => {
     const { owner, property } = await createOwnerWithProperty();
     await openSharing(await addMember(owner, property, 'viewer'));
-    expect(screen.queryByText('Import .ics file')).toBeNull();
+    expect(screen.queryByText('Import .ics file')).not.toBeOnTheScreen();
   });
 });

@@ -1,12 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { Dimensions } from 'react-native';
 import { listStays, type Property } from '../../src/api/generated';
 import { getMonthIndex, MONTHS } from '../../src/lib/months';
-import { getDateInMonth } from './dates';
+import { getDateInMonth, getRangeInMonth } from './dates';
 import type { TestUser } from './factories';
-import { pressButton } from './interactions';
+import { pressButton, swipeToPage } from './interactions';
 import { renderApp } from './renderApp';
 
 /** A day of next month, which is inside the booking window whatever today's date is. */
@@ -15,7 +14,7 @@ export function getNextMonthDate(dayOfMonth: number) {
 }
 
 export function getNextMonthRange(startDay: number, endDay: number) {
-  return { startDate: getNextMonthDate(startDay), endDate: getNextMonthDate(endDay) };
+  return getRangeInMonth(1, startDay, endDay);
 }
 
 /**
@@ -23,17 +22,7 @@ export function getNextMonthRange(startDay: number, endDay: number) {
  * how a month's days get rendered after a button has changed the heading.
  */
 export async function swipeToMonth(date: string) {
-  const pager = await screen.findByTestId('month-pager');
-  const { width, height } = Dimensions.get('window');
-  const contentSize = { width: width * MONTHS.length, height };
-  fireEvent(pager, 'contentSizeChange', contentSize.width, height);
-  fireEvent.scroll(pager, {
-    nativeEvent: {
-      contentOffset: { x: getMonthIndex(date) * width, y: 0 },
-      contentSize,
-      layoutMeasurement: { width, height },
-    },
-  });
+  await swipeToPage('month-pager', getMonthIndex(date), MONTHS.length);
   await findDay(date);
 }
 

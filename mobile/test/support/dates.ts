@@ -15,3 +15,10 @@ export function getDateInMonth(monthOffset: number, dayOfMonth: number) {
   const date = new Date(today.getFullYear(), today.getMonth() + monthOffset, dayOfMonth);
   return formatISO(date, { representation: 'date' });
 }
+
+export function getRangeInMonth(monthOffset: number, startDay: number, endDay: number) {
+  return {
+    startDate: getDateInMonth(monthOffset, startDay),
+    endDate: getDateInMonth(monthOffset, endDay),
+  };
+}

@@ -19,6 +19,11 @@ export function setAppState(status: AppStateStatus) {
   act(() => void systemEvents.emit('change', status));
 }
 
+export function reopenApp() {
+  setAppState('background');
+  setAppState('active');
+}
+
 /** Delivers a link to the running app. */
 export function openDeepLink(url: string) {
   act(() => void systemEvents.emit('url', { url }));

@@ -53,6 +53,19 @@ export async function createOwnerWithProperty(fields: Partial<api.CreateProperty
   return { owner, property: await createTestProperty(owner, fields) };
 }
 
+export async function fetchTestProperty({ client }: TestUser, { id }: PropertyReference) {
+  return (await api.getProperty({ client, path: { id } })).data;
+}
+
+export async function createTestInvite(
+  owner: TestUser,
+  { id }: PropertyReference,
+  email: string,
+  role: api.Role = 'viewer',
+) {
+  await api.createInvite({ client: owner.client, body: { propertyId: id, email, role } });
+}
+
 /** Creates a user who has accepted an invite and dismissed the "joined" notice. */
 export async function addMember(
   owner: TestUser,
@@ -60,7 +73,7 @@ export async function addMember(
   role: api.Role,
   { email = createUniqueEmail(role), ...fields }: UserFields = {},
 ) {
-  await api.createInvite({ client: owner.client, body: { propertyId: id, email, role } });
+  await createTestInvite(owner, { id }, email, role);
   const member = await createTestUser({ email, displayName: 'Ole Dahl', ...fields });
   await api.dismissNotice({ client: member.client, path: { id, notice: 'joined' } });
   return member;
@@ -82,6 +95,10 @@ export async function createTestStay(
     ...fields,
   };
   return (await api.createStay({ client: creator.client, body })).data;
+}
+
+export async function deleteTestStay({ client }: TestUser, { id, version }: api.Stay) {
+  await api.deleteStay({ client, path: { id }, query: { version } });
 }
 
 export async function createTestPhoto(creator: TestUser, property: PropertyReference) {

@@ -1,5 +1,5 @@
 import * as api from '../../src/api/generated';
-import { createOwnerWithProperty, createTestPhoto } from './factories';
+import { createOwnerWithProperty, createTestPhoto, fetchTestProperty } from './factories';
 
 export type HouseInfoFields = Omit<api.UpdateHouseInfoRequest, 'version'>;
 
@@ -8,9 +8,7 @@ export async function createTestHouse(fields: HouseInfoFields = {}, photoCount =
   const { owner, property } = await createOwnerWithProperty();
   const request = { client: owner.client, path: { id: property.id } };
 
-  async function fetchProperty() {
-    return (await api.getProperty(request)).data;
-  }
+  const fetchProperty = () => fetchTestProperty(owner, property);
 
   async function updateOnServer(changes: HouseInfoFields) {
     const { version } = await fetchProperty();

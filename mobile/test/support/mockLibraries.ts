@@ -48,7 +48,6 @@ jest.mock('expo-image-manipulator', () => require('./imageManipulatorMock'));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
-  getPendingResultAsync: jest.fn(async () => null),
 }));
 jest.mock('expo-clipboard', () => ({
   setStringAsync: jest.fn(async () => true),

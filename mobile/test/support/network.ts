@@ -17,6 +17,8 @@ type NetworkState = 'online' | 'offline' | 'unreachable' | 'timeout' | 'slow' | 
 const sendHttpRequest = axios.getAdapter('http');
 const netInfoHandlers = new Set<NetInfoChangeHandler>();
 let networkState: NetworkState = 'online';
+/** Null unless requests are paused. */
+let pausedRequestResolvers: (() => void)[] | null = null;
 let requests: { description: string; response: Promise<unknown> }[] = [];
 
 function getNetInfoState() {
@@ -26,6 +28,8 @@ function getNetInfoState() {
 }
 
 async function sendRequest(config: InternalAxiosRequestConfig) {
+  if (pausedRequestResolvers)
+    await new Promise<void>((resolve) => pausedRequestResolvers?.push(resolve));
   const httpConfig = { ...config, proxy: false as const };
   if (networkState === 'online') return sendHttpRequest(httpConfig);
   if (networkState === 'slow' && config.url?.endsWith('/health'))
@@ -48,8 +52,6 @@ export function installSimulatedNetwork() {
     });
     return response;
   };
-  jest.mocked(NetInfo.fetch).mockImplementation(async () => getNetInfoState());
-  jest.mocked(NetInfo.refresh).mockImplementation(async () => getNetInfoState());
   jest.mocked(NetInfo.addEventListener).mockImplementation((handler) => {
     netInfoHandlers.add(handler);
     handler(getNetInfoState());
@@ -67,6 +69,16 @@ function emitNetInfoState() {
   act(() => netInfoHandlers.forEach((handler) => handler(getNetInfoState())));
 }
 
+/** Keeps the app's new requests pending until `resumeRequests` or the end of the test. */
+export function pauseRequests() {
+  pausedRequestResolvers = [];
+}
+
+export function resumeRequests() {
+  pausedRequestResolvers?.forEach((resolve) => resolve());
+  pausedRequestResolvers = null;
+}
+
 /** Lists the requests that the app attempted in this test, such as `GET /properties`. */
 export function listRequests() {
   return requests.map(({ description }) => description);
@@ -74,6 +86,7 @@ export function listRequests() {
 
 /** Waits for requests in flight, so that no response arrives during the next test. */
 export async function resetNetwork() {
+  resumeRequests();
   await Promise.allSettled(requests.map(({ response }) => response));
   requests = [];
   networkState = 'online';

@@ -1,8 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import type { TestUser } from './factories';
-import type { FakeGateways } from './fakeGateways';
-import { fillField, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 
 /** Capabilities and the list, then one owned property's details, members, invites and three years. */
@@ -22,17 +20,4 @@ export async function renderCachedApp(owner: TestUser) {
   const gateways = await renderApp({ user: owner });
   await waitFor(async () => expect(await listAccountKeys()).toHaveLength(OWNER_QUERY_COUNT));
   return gateways;
-}
-
-export async function submitSignIn({ email, password }: TestUser) {
-  await fillField('Email', email);
-  await fillField('Password', password);
-  await pressButton('Sign in');
-}
-
-export async function submitSignOut({ dialog }: FakeGateways) {
-  await pressButton('Settings');
-  await pressButton('Sign out');
-  await dialog.pressConfirm();
-  await screen.findByRole('button', { name: 'Sign in' });
 }

@@ -12,13 +12,13 @@ const documentDirectory = path.join(tmpdir(), `kabino-documents-${randomUUID()}`
 afterAll(() => rmSync(documentDirectory, { recursive: true, force: true }));
 
 /** Makes the next document picker return a real file with `content`. */
-export function stubPickedDocument(content: string | Uint8Array, name = 'calendar.ics') {
+export function stubPickedDocument(content: string | Uint8Array) {
   const filePath = path.join(documentDirectory, randomUUID());
   mkdirSync(documentDirectory, { recursive: true });
   writeFileSync(filePath, content);
   const asset = {
     uri: pathToFileURL(filePath).href,
-    name,
+    name: 'calendar.ics',
     size: statSync(filePath).size,
     mimeType: 'text/calendar',
     lastModified: Date.now(),

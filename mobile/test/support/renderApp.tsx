@@ -4,6 +4,7 @@ import { saveSession } from '../../src/store/sessionStorage';
 import { getServerUrl } from './devServer';
 import type { TestUser } from './factories';
 import { createFakeGateways, type FakeGateways } from './fakeGateways';
+import { pressButton } from './interactions';
 
 interface RenderOptions {
   /** Starts the app with this user's session in storage. */
@@ -23,4 +24,14 @@ export async function renderApp({ user, gateways = createFakeGateways() }: Rende
 export async function restartApp(gateways: FakeGateways) {
   await screen.unmountAsync();
   await renderApp({ gateways });
+}
+
+/** Starts the app as `user` and opens a screen from the calendar of Solbakken. */
+export async function renderPropertyScreen(user: TestUser, buttonName: string) {
+  const gateways = await renderApp({ user });
+  await pressButton(/Solbakken/);
+  // Waits for the calendar, because the property list has a Settings button too.
+  await screen.findByRole('button', { name: 'Members' });
+  await pressButton(buttonName);
+  return gateways;
 }

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createOwnerWithProperty, type TestUser } from './factories';
-import { pressButton } from './interactions';
-import { renderApp } from './renderApp';
+import { renderPropertyScreen } from './renderApp';
 
 /** Starts the app as `user` and opens Sharing & sync of Solbakken. */
 export async function openSharing(user: TestUser) {
-  const gateways = await renderApp({ user });
-  await pressButton(/Solbakken/);
-  await pressButton('Sharing & sync');
+  const gateways = await renderPropertyScreen(user, 'Sharing & sync');
   await screen.findByText('See stays in your own calendar');
   return gateways;
 }

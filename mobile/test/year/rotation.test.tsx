@@ -19,9 +19,9 @@ import {
   createTestStay,
   type TestUser,
 } from '../support/factories';
-import { pressButton } from '../support/interactions';
+import { pressButton, selectOption, toggleCheckbox } from '../support/interactions';
 import { setNetworkState } from '../support/network';
-import { renderApp } from '../support/renderApp';
+import { renderPropertyScreen } from '../support/renderApp';
 
 async function createThreeOwners() {
   const { owner, property } = await createOwnerWithProperty();
@@ -32,9 +32,7 @@ async function createThreeOwners() {
 
 /** Opens Plan owner weeks, which suggests 6 weeks, and picks `startDate`. */
 async function startPlan(user: TestUser, startDate = getNextMonthDate(1)) {
-  const gateways = await renderApp({ user });
-  await pressButton(/Solbakken/);
-  await pressButton('Year');
+  const gateways = await renderPropertyScreen(user, 'Year');
   await pressButton('Plan owner weeks');
   await screen.findByText('Tap the first arrival day');
   await swipeToMonth(startDate);
@@ -47,10 +45,6 @@ function listParticipantNames() {
   return screen
     .getAllByLabelText(/^Move .* earlier$/)
     .map((button) => /^Move (.*) earlier$/.exec(button.props.accessibilityLabel)?.[1]);
-}
-
-function toggleMember(name: RegExp) {
-  fireEvent.press(screen.getByRole('checkbox', { name }));
 }
 
 test('plans a summer for three owners around a block, seen in year, month and feed', async () => {
@@ -115,8 +109,8 @@ describe('the participants', () => {
     const { owner, property } = await createThreeOwners();
     await addMember(owner, property, 'viewer');
     await startPlan(owner);
-    toggleMember(/Ingrid Berg/);
-    toggleMember(/Ole Dahl/);
+    await toggleCheckbox(/Ingrid Berg/);
+    await toggleCheckbox(/Ole Dahl/);
     await pressButton('Move Ole Dahl earlier');
     await pressButton('Move Jonas Berg later');
     await pressButton('Book 6 weeks');
@@ -127,7 +121,7 @@ describe('the participants', () => {
 
   test('must not be empty', async () => {
     await startPlan((await createOwnerWithProperty()).owner);
-    toggleMember(/Ingrid Berg/);
+    await toggleCheckbox(/Ingrid Berg/);
     expect(screen.getByText('Choose at least one person.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Book the weeks')).toBeDisabled();
   });
@@ -144,7 +138,7 @@ describe('the preview', () => {
 
   test('updates the total per person with the number of weeks', async () => {
     await startPlan((await createThreeOwners()).owner);
-    fireEvent.press(screen.getByRole('radio', { name: '12 weeks' }));
+    await selectOption('12 weeks');
     expect(await screen.findByLabelText('Maja Lund, 4 weeks')).toBeOnTheScreen();
   });
 

@@ -5,7 +5,7 @@ import { importTestEvents } from '../support/calendarFiles';
 import { addMember, createOwnerWithProperty, type TestUser } from '../support/factories';
 import { pressButton } from '../support/interactions';
 import { setNetworkState } from '../support/network';
-import { renderApp } from '../support/renderApp';
+import { renderApp, renderPropertyScreen } from '../support/renderApp';
 
 const YEAR = new Date().getFullYear();
 
@@ -31,9 +31,7 @@ async function createBookedYear() {
 }
 
 async function openYear(user: TestUser) {
-  await renderApp({ user });
-  await pressButton(/Solbakken/);
-  await pressButton('Year');
+  await renderPropertyScreen(user, 'Year');
   await screen.findByText('Nights per person');
 }
 
@@ -66,7 +64,7 @@ test('opens the tapped month in the calendar', async () => {
   await pressButton('Next year');
   fireEvent.press(await screen.findByLabelText(new RegExp(`^July ${YEAR + 1}`)));
   expect(await screen.findByRole('heading', { name: `July ${YEAR + 1}` })).toBeOnTheScreen();
-  expect(screen.queryByText('Nights per person')).toBeNull();
+  expect(screen.queryByText('Nights per person')).not.toBeOnTheScreen();
 });
 
 test('has no year after the last one of the calendar', async () => {
@@ -94,5 +92,5 @@ test('disables Plan owner weeks offline', async () => {
 test('hides Plan owner weeks from a viewer', async () => {
   const { owner, property } = await createOwnerWithProperty();
   await openYear(await addMember(owner, property, 'viewer'));
-  expect(screen.queryByText('Plan owner weeks')).toBeNull();
+  expect(screen.queryByText('Plan owner weeks')).not.toBeOnTheScreen();
 });

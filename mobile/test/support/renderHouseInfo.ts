@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createTestHouse, type HouseInfoFields } from '../support/houseInfo';
-import { pressButton } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { createTestHouse, type HouseInfoFields } from './houseInfo';
+import { pressButton } from './interactions';
+import { renderApp } from './renderApp';
 
 /** Starts at the property list. */
 export async function openHouseInfo() {

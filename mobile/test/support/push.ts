@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { updateNotifications } from '../../src/api/generated';
 import type { PushPermission } from '../../src/gateways/PushGateway';
-import { addMember, createOwnerWithProperty, type TestUser } from '../support/factories';
-import { createFakeGateways } from '../support/fakeGateways';
-import { listPushMessages } from '../support/outbox';
-import { renderApp } from '../support/renderApp';
+import { addMember, createOwnerWithProperty, type TestUser } from './factories';
+import { createFakeGateways } from './fakeGateways';
+import { listPushMessages } from './outbox';
+import { renderApp } from './renderApp';
 
 /** Creates an owner, a property, and a viewer of it who has push enabled. */
 export async function createSubscriber() {
