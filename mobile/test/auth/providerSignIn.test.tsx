@@ -61,7 +61,7 @@ describe('provider buttons', () => {
 });
 
 describe('browser result', () => {
-  test('signs in an account whose address the provider vouches for', async () => {
+  test('signs in an account with a verified address', async () => {
     await renderApp();
     await continueWithProvider('Google', VERIFIED_ACCOUNT);
     expect(await screen.findByText('Welcome, Freja')).toBeOnTheScreen();
@@ -121,7 +121,7 @@ describe('return URL delivered as a link', () => {
 });
 
 describe('email step', () => {
-  test('suggests the address that the provider does not vouch for', async () => {
+  test('suggests the unverified address from the provider', async () => {
     await renderApp();
     await continueWithProvider('Google', { subject: 'google-lukas' });
     await screen.findByText('Confirm your email');

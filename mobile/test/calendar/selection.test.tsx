@@ -13,7 +13,7 @@ import {
   selectNextMonthRange,
   swipeToMonth,
 } from '../support/calendar';
-import { getDateInMonth } from '../support/dates';
+import { getDateFromToday, getDateInMonth } from '../support/dates';
 import { addMember, createOwnerWithProperty, createTestStay } from '../support/factories';
 import { pressButton } from '../support/interactions';
 import { setNetworkState } from '../support/network';
@@ -106,7 +106,7 @@ test('announces the selected nights to the screen reader', async () => {
 });
 
 describe('Mark available', () => {
-  test('acceptance check 8: splits a block around the freed nights', async () => {
+  test('acceptance check 8: splits a block around the unblocked nights', async () => {
     const { owner, property } = await createOwnerWithProperty();
     await createTestStay(owner, property, { kind: 'blocked', ...getNextMonthRange(1, 10) });
     await openNextMonth(owner);
@@ -169,6 +169,18 @@ describe('booking window', () => {
     await pressDay(distantDate);
 
     expect(screen.getByText(/Stays can be booked until/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Book')).toBeDisabled();
+    expect(screen.getByLabelText('Block')).toBeDisabled();
+  });
+
+  test('disables Book and Block for a night in the past', async () => {
+    const yesterday = getDateFromToday(-1);
+    await openNextMonth((await createOwnerWithProperty()).owner);
+    await swipeToMonth(yesterday);
+
+    await pressDay(yesterday);
+
+    expect(screen.getByText(/^Nights that have passed/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Book')).toBeDisabled();
     expect(screen.getByLabelText('Block')).toBeDisabled();
   });

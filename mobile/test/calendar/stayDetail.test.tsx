@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { updateStay, type CreateStayRequest, type Stay } from '../../src/api/generated';
 import {
   findAvailableDay,
@@ -12,7 +14,7 @@ import {
 } from '../support/calendar';
 import { createOwnerWithProperty, createTestStay, deleteTestStay } from '../support/factories';
 import { fillField, pressButton, selectOption } from '../support/interactions';
-import { pauseRequests, resumeRequests } from '../support/network';
+import { pauseRequests, resumeRequests, setNetworkState } from '../support/network';
 
 async function openCalendarWithStay(fields: Partial<CreateStayRequest> = {}) {
   const { owner, property } = await createOwnerWithProperty();
@@ -54,13 +56,43 @@ describe('Stay detail', () => {
     ).toBeOnTheScreen();
   });
 
+  test('shows the arrival and the departure day', async () => {
+    const { stay } = await openCalendarWithStay();
+
+    await pressStayBar('Ingrid Berg');
+
+    expect(
+      await screen.findByText(format(parseISO(stay.startDate), 'EEE d MMM')),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(format(parseISO(stay.endDate), 'EEE d MMM'))).toBeOnTheScreen();
+  });
+
   test('shows "Your stay" to the guest', async () => {
     await openCalendarWithStay();
 
     await pressStayBar('Ingrid Berg');
 
-    await screen.findByText('Arrive');
+    await screen.findByText('Download invite');
     expect(screen.getByText('Your stay')).toBeOnTheScreen();
+  });
+
+  test('hides "Your stay" from other members', async () => {
+    await openCalendarWithStay({ guestEmail: 'sara@example.com' });
+
+    await pressStayBar('sara@example.com');
+
+    await screen.findByText('Download invite');
+    expect(screen.queryByText('Your stay')).not.toBeOnTheScreen();
+  });
+
+  test('disables Edit and Delete offline', async () => {
+    await openCalendarWithStay();
+    await pressStayBar('Ingrid Berg');
+
+    setNetworkState('offline');
+
+    expect(await screen.findByRole('button', { name: 'Edit' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
   });
 
   test('deletes the stay after confirmation', async () => {

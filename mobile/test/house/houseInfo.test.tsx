@@ -19,6 +19,15 @@ test('acceptance check 5: a viewer reads the house info and has no Edit buttons'
   expect(screen.queryAllByRole('button', { name: /Edit|Nothing here yet/ })).toEqual([]);
 });
 
+test('gives a maintainer an Edit button for every section', async () => {
+  const { owner, property } = await createTestHouse();
+  await renderApp({ user: await addMember(owner, property, 'maintainer') });
+
+  await openHouseInfo();
+
+  expect(screen.getAllByRole('button', { name: /^Edit /, disabled: false })).toHaveLength(7);
+});
+
 test('copies the address', async () => {
   await renderHouseInfo({ address: 'Solbakkvegen 12' });
   await pressButton('Copy address');

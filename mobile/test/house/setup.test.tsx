@@ -64,6 +64,12 @@ test('requires a name', async () => {
   await fillField('Property name', '  ');
   await pressButton('Next');
   expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
+});
+
+test('offers no Skip for the name', async () => {
+  await renderSetup(1);
+  await findStep(1);
+
   expect(screen.queryByRole('button', { name: 'Skip' })).not.toBeOnTheScreen();
 });
 
@@ -142,6 +148,16 @@ test('lists the property after the setup is left early', async () => {
   await pressButton('Back');
   await dialog.pressConfirm();
   expect(await screen.findByRole('button', { name: /Solbakken/ })).toBeOnTheScreen();
+});
+
+test('stores a picked photo', async () => {
+  const { fetchProperties } = await renderSetup(3);
+  stubPickedImages(1);
+
+  await pressButton('Add photos');
+
+  await screen.findByText('Photo added');
+  expect((await fetchProperties())[0]?.photos).toHaveLength(1);
 });
 
 test('returns to a failed upload instead of finishing', async () => {

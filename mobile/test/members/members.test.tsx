@@ -207,7 +207,7 @@ describe('leaving', () => {
 });
 
 describe('last owner', () => {
-  test('cannot leave, and is told why', async () => {
+  test('has a disabled Leave button with the reason', async () => {
     await renderAsOwner('maintainer');
 
     expect(screen.getByRole('button', { name: 'Leave property' })).toBeDisabled();

@@ -77,11 +77,23 @@ describe('pull to refresh', () => {
     await waitFor(() => expect(getDeviceToken).toHaveBeenCalled());
     const refreshControl = screen.UNSAFE_getByType(RefreshControl);
     fireEvent(refreshControl, 'refresh');
+
+    expect(refreshControl.props.refreshing).toBe(true);
     await waitFor(() => expect(refreshControl.props.refreshing).toBe(false));
   });
 });
 
 describe("invite to the user's address", () => {
+  test('is accepted at sign-in', async () => {
+    const user = await createTestUser();
+    await inviteToNewProperty(user.email);
+    await renderApp();
+
+    await submitSignIn(user);
+
+    expect(await screen.findByText(JOINED_BANNER)).toBeOnTheScreen();
+  });
+
   test('is accepted when the app starts', async () => {
     const user = await createTestUser();
     await inviteToNewProperty(user.email);

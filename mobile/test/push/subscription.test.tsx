@@ -11,7 +11,7 @@ import {
   fetchTestProperty,
   type TestUser,
 } from '../support/factories';
-import { pressButton } from '../support/interactions';
+import { pressButton, setSwitch } from '../support/interactions';
 import { setNetworkState } from '../support/network';
 import { renderCachedApp } from '../support/offline';
 import {

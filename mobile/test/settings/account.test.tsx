@@ -9,7 +9,7 @@ import {
   type TestUser,
 } from '../support/factories';
 import { fillField, pressButton, selectOption } from '../support/interactions';
-import { setNetworkState } from '../support/network';
+import { pauseRequests, setNetworkState } from '../support/network';
 import { renderApp, restartApp } from '../support/renderApp';
 
 async function renderSettings(user: TestUser) {
@@ -92,10 +92,11 @@ describe('language', () => {
 
   test('applies before the server responds', async () => {
     await renderSettings(await createTestUser());
+    pauseRequests();
 
     await selectGerman();
 
-    expect(screen.getByRole('button', { name: /Deutsch/ })).toBeOnTheScreen();
+    expect(await screen.findByText('Sprache')).toBeOnTheScreen();
   });
 
   test('is saved to the account', async () => {

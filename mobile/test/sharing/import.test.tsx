@@ -20,6 +20,13 @@ async function pickFile(content: string | Uint8Array) {
   await pressButton(/^Import \.ics file/);
 }
 
+async function previewMovedEvent() {
+  const { owner, property } = await openSharingAsOwner();
+  const event = { uid: 'moved', title: 'Painting' };
+  await importTestEvents(owner, property, [{ ...event, ...getNextMonthRange(2, 5) }]);
+  await pickFile(createCalendarFile([{ ...event, ...getNextMonthRange(10, 12) }]));
+}
+
 function findSummary(newCount: number | string, skippedCount: number, invalidCount: number) {
   return screen.findByText(
     `${newCount} new, ${skippedCount} skipped (already added), ${invalidCount} invalid`,
@@ -83,15 +90,18 @@ describe('the preview', () => {
     expect(screen.getByText(/^The note is too long/)).toBeOnTheScreen();
   });
 
-  test('shows both ranges of a known UID with other dates, and links to the stay', async () => {
-    const { owner, property } = await openSharingAsOwner();
-    const event = { uid: 'moved', title: 'Painting' };
-    await importTestEvents(owner, property, [{ ...event, ...getNextMonthRange(2, 5) }]);
-    await pickFile(createCalendarFile([{ ...event, ...getNextMonthRange(10, 12) }]));
+  test('shows both ranges of a known UID with other dates', async () => {
+    await previewMovedEvent();
+
     expect(await screen.findByText(/^10 – 12 /)).toBeOnTheScreen();
     expect(screen.getByText(/^Kabino keeps its own dates: 2 – 5 /)).toBeOnTheScreen();
+  });
+
+  test('links to the stay of a known UID with other dates', async () => {
+    await previewMovedEvent();
 
     await pressButton('Open stay');
+
     expect(await screen.findByRole('heading', { name: 'Painting' })).toBeOnTheScreen();
   });
 
@@ -178,6 +188,15 @@ describe('picking a file', () => {
     await openSharingAsOwner();
     setNetworkState('offline');
     expect(screen.getByRole('button', { name: /^Import \.ics file/ })).toBeDisabled();
+  });
+
+  test('is available to a maintainer', async () => {
+    const { owner, property } = await createOwnerWithProperty();
+    await openSharing(await addMember(owner, property, 'maintainer'));
+
+    await pickFile(THREE_EVENT_FILE);
+
+    expect(await findSummary(3, 0, 0)).toBeOnTheScreen();
   });
 
   test('is hidden from a viewer', async () => {

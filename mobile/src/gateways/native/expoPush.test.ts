@@ -55,10 +55,16 @@ describe('onOpen', () => {
     expect(handler.mock.calls).toEqual([[payload]]);
   });
 
-  test('delivers and clears the tap that started the app', async () => {
+  test('delivers the tap that started the app', async () => {
     const { handler } = subscribeToTaps(createResponse());
     await flushPromises();
+
     expect(handler.mock.calls).toEqual([[payload]]);
+  });
+
+  test('clears the tap that started the app', () => {
+    subscribeToTaps(createResponse());
+
     expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 
