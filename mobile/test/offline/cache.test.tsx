@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { deletePhoto, deleteProperty, removeMember, signOut } from '../../src/api/generated';
-import { client } from '../../src/api/generated/client.gen';
 import { submitSignOut } from '../support/auth';
 import {
   findDay,
