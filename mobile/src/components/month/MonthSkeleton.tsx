@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createStyles } from '../../store/palette';
 import { radii } from '../../theme';
+import { Skeleton } from '../Skeleton';
 import { BAR_HEIGHT, DAY_NUMBER_HEIGHT, WEEK_HEIGHT } from './gridMetrics';
 
 const BAR_FRAMES = [
@@ -14,16 +14,15 @@ const BAR_FRAMES = [
 ] as const;
 
 export function MonthSkeleton(): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <Skeleton>
       {BAR_FRAMES.map((frame) => (
         <View key={frame.left} style={styles.week}>
           <View style={[styles.bar, frame]} />
         </View>
       ))}
-    </View>
+    </Skeleton>
   );
 }
 

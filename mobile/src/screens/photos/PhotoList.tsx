@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { useDeletePhoto, useReorderPhotos } from '../../hooks/photos';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { moveItem } from '../../lib/arrays';
 import { useToast } from '../../store/toast';
 import { PhotoRow } from './PhotoRow';
 
@@ -32,8 +33,7 @@ export function PhotoList({ propertyId, photos: storedPhotos }: PhotoListProps):
   }
 
   function movePhoto(photo: Photo, targetIndex: number): void {
-    const reorderedPhotos = photos.filter(({ id }) => id !== photo.id);
-    reorderedPhotos.splice(targetIndex, 0, photo);
+    const reorderedPhotos = moveItem(photos, photo, targetIndex);
     const message =
       targetIndex === 0
         ? t('photos.coverChanged')
