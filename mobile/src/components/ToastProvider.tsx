@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { playSuccessHaptic } from '../lib/haptics';
+import { PaletteContext } from '../store/palette';
 import { ToastContext, type Toast, type ToastMessage } from '../store/toast';
 import { ToastOverlay } from './ToastOverlay';
 
@@ -30,7 +31,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={toast}>
       {children}
-      {message && <ToastOverlay {...message} />}
+      {/* A light toast would blend in with the light theme's cards and buttons. */}
+      <PaletteContext value="dark">{message && <ToastOverlay {...message} />}</PaletteContext>
     </ToastContext>
   );
 }
