@@ -9,8 +9,8 @@ beforeAll(initializeI18n);
 test.each([
   ['2027-07-07T00:15', 'last updated today at 00:15'],
   ['2027-07-06T23:59', 'last updated yesterday at 23:59'],
-  ['2027-03-28T08:15', 'last updated 28 Mar at 08:15'],
-  ['2026-12-30T08:15', 'last updated 30 Dec 2026 at 08:15'],
+  ['2027-03-28T08:15', 'last updated 28\u00a0Mar at 08:15'],
+  ['2026-12-30T08:15', 'last updated 30\u00a0Dec 2026 at 08:15'],
 ])('formats %s as "%s"', (localTime, expected) => {
   expect(formatLastUpdate(new Date(localTime), '2027-07-07', t, createFormatter('en'))).toBe(
     expected,
