@@ -84,7 +84,7 @@ export const memberColors = [
 
 /** Colours that are the same in every palette. */
 export const fixedColors = {
-  nonMember: '#C4BDB2',
+  nonMember: '#C2A083',
   onMember: '#10161C',
   brandSky: '#17559A',
   white: '#FFFFFF',
@@ -117,4 +117,6 @@ export type TextVariant = keyof typeof typography;
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { badge: 8, button: 12, card: 16, sheet: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
+/** Windows narrower than this get the compact layouts. */
+export const REGULAR_WINDOW_WIDTH = 390;
 export const MAX_FONT_SCALE = 2;

@@ -79,7 +79,7 @@ test('empty calendar and booking window', async ({ page, signIn, capture, t, lan
   const { owner } = await createOwnerWithProperty({ bookingWindowMonths: 3 });
   await signIn(owner);
   await clickButton(page, /Solbakken/);
-  await expect(page.getByText(t('calendar.upcoming.emptyTitle'))).toBeVisible();
+  await expect(page.getByText(t('calendar.upcoming.emptyHint'))).toBeVisible();
   await capture('calendar-empty');
 
   await advanceMonths(page, t('calendar.nextMonth'), 3);

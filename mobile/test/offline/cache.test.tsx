@@ -156,7 +156,7 @@ describe('loss of a property', () => {
     const membership = await findMembership(owner, property, viewer);
     await renderApp({ user: viewer });
     await pressButton(/Solbakken/);
-    await screen.findByText('Now and next');
+    await screen.findByText('New bookings will show up here.');
     await removeMember({ client: owner.client, path: { id: membership!.id } });
 
     await pressButton('House info');

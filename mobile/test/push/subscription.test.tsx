@@ -116,7 +116,7 @@ describe('a server without push', () => {
 
   test.each([
     ['Notifications', 'Settings', 'Sign out'],
-    [OFFER_TITLE, /Solbakken/, 'Now and next'],
+    [OFFER_TITLE, /Solbakken/, /Tap the day you arrive/],
   ])('hides "%s"', async (hiddenText, buttonName, screenText) => {
     await renderCachedApp((await createOwnerWithProperty()).owner);
 
@@ -150,7 +150,7 @@ describe('the offer on the calendar', () => {
     await restartApp(gateways);
     await pressButton(/Solbakken/);
 
-    await screen.findByText('Now and next');
+    await screen.findByText(/Tap the day you arrive/);
     expect(screen.queryByText(OFFER_TITLE)).not.toBeOnTheScreen();
   });
 });

@@ -14,7 +14,6 @@ import type { GridContext } from './gridContext';
 import { getColumnWidth } from './gridMetrics';
 import { MonthPager } from './MonthPager';
 import { MonthSkeleton } from './MonthSkeleton';
-import { WeekdayHeader } from './WeekdayHeader';
 
 interface MonthCalendarProps {
   property: Property;
@@ -82,7 +81,6 @@ export function MonthCalendar({
 
   return (
     <View onLayout={handleLayout}>
-      <WeekdayHeader columnWidth={grid.columnWidth} />
       {yearQuery.data ? (
         <MonthPager
           // The window's width and the measured width differ in floating-point precision.

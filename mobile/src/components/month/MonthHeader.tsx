@@ -5,13 +5,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { capitalizeText } from '../../i18n/formatter';
 import { getYear } from '../../lib/dates';
 import { shiftMonth } from '../../lib/months';
-import { fonts, spacing } from '../../theme';
+import { fonts, REGULAR_WINDOW_WIDTH, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { MAX_GRID_FONT_SCALE } from './gridMetrics';
-
-/** Below this width, "September 2027" does not fit beside the buttons at the title's full size. */
-const COMPACT_WIDTH = 390;
+import { WeekdayHeader } from './WeekdayHeader';
 
 interface MonthHeaderProps extends PropsWithChildren {
   month: string;
@@ -21,42 +19,45 @@ interface MonthHeaderProps extends PropsWithChildren {
 export function MonthHeader({ month, onMonthChange, children }: MonthHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const sizeStyle = useWindowDimensions().width < COMPACT_WIDTH && styles.compactTitle;
+  const sizeStyle = useWindowDimensions().width < REGULAR_WINDOW_WIDTH && styles.compactTitle;
   return (
-    <View style={styles.header}>
-      <Text
-        role="heading"
-        accessibilityLiveRegion="polite"
-        variant="title"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        style={[styles.title, sizeStyle]}
-      >
-        {capitalizeText(formatDate(month, 'month'))}{' '}
+    <>
+      <View style={styles.header}>
         <Text
+          role="heading"
+          accessibilityLiveRegion="polite"
           variant="title"
-          color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          style={[styles.year, sizeStyle]}
+          style={[styles.title, sizeStyle]}
         >
-          {getYear(month)}
+          {capitalizeText(formatDate(month, 'month'))}{' '}
+          <Text
+            variant="title"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={[styles.year, sizeStyle]}
+          >
+            {getYear(month)}
+          </Text>
         </Text>
-      </Text>
-      {children}
-      <IconButton
-        icon="chevron-back"
-        color="accent"
-        label={t('calendar.previousMonth')}
-        onPress={() => onMonthChange(shiftMonth(month, -1))}
-      />
-      <IconButton
-        icon="chevron-forward"
-        color="accent"
-        label={t('calendar.nextMonth')}
-        onPress={() => onMonthChange(shiftMonth(month, 1))}
-      />
-    </View>
+        {children}
+        <IconButton
+          icon="chevron-back"
+          color="accent"
+          label={t('calendar.previousMonth')}
+          onPress={() => onMonthChange(shiftMonth(month, -1))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          color="accent"
+          label={t('calendar.nextMonth')}
+          onPress={() => onMonthChange(shiftMonth(month, 1))}
+        />
+      </View>
+      <WeekdayHeader />
+    </>
   );
 }
 

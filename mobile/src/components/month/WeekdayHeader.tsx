@@ -6,18 +6,14 @@ import { addDaysToDate } from '../../lib/dates';
 import { DAYS_PER_WEEK } from '../../lib/monthLayout';
 import { spacing } from '../../theme';
 import { Text } from '../Text';
-import { MAX_GRID_FONT_SCALE, WEEK_NUMBER_WIDTH } from './gridMetrics';
+import { END_MARGIN, MAX_GRID_FONT_SCALE, WEEK_NUMBER_WIDTH } from './gridMetrics';
 
 const REFERENCE_MONDAY = '2024-01-01';
 const WEEKDAY_DATES = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
   addDaysToDate(REFERENCE_MONDAY, index),
 );
 
-export const WeekdayHeader = memo(function WeekdayHeader({
-  columnWidth,
-}: {
-  columnWidth: number;
-}): ReactElement {
+export const WeekdayHeader = memo(function WeekdayHeader(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   return (
@@ -38,7 +34,7 @@ export const WeekdayHeader = memo(function WeekdayHeader({
           color="textSecondary"
           align="center"
           maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-          style={{ width: columnWidth }}
+          style={styles.weekday}
         >
           {formatDate(date, 'weekdayInitial')}
         </Text>
@@ -53,6 +49,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
+    paddingRight: END_MARGIN,
   },
   week: { width: WEEK_NUMBER_WIDTH, fontSize: 11 },
+  weekday: { flex: 1 },
 });

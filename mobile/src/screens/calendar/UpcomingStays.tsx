@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Property, Stay } from '../../api/generated';
-import { IconDisc } from '../../components/IconDisc';
-import { ListRow } from '../../components/ListRow';
+import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { StayRow } from '../../components/StayRow';
@@ -26,22 +25,20 @@ export const UpcomingStays = memo(function UpcomingStays({
   if (!stays) return null;
 
   const bookings = stays.filter((stay) => stay.kind === 'booked').slice(0, MAX_ROW_COUNT);
-  const canEdit = property.permissions.includes('editStays');
+  if (bookings.length === 0) {
+    const canEdit = property.permissions.includes('editStays');
+    return (
+      <Banner icon="bed-outline" tone="accent">
+        {t(canEdit ? 'calendar.upcoming.emptyHint' : 'calendar.upcoming.emptyViewerHint')}
+      </Banner>
+    );
+  }
   return (
     <Section title={t('calendar.upcoming.title')}>
       <RowGroup>
         {bookings.map((stay) => (
           <StayRow key={stay.id} stay={stay} onPress={onStayPress} />
         ))}
-        {bookings.length === 0 && (
-          <ListRow
-            leading={<IconDisc icon="bed-outline" />}
-            title={t('calendar.upcoming.emptyTitle')}
-            subtitle={t(
-              canEdit ? 'calendar.upcoming.emptyHint' : 'calendar.upcoming.emptyViewerHint',
-            )}
-          />
-        )}
       </RowGroup>
     </Section>
   );
