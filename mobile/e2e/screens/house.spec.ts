@@ -42,6 +42,7 @@ test('guided setup', async ({ page, signIn, capture, t }) => {
   await capture('setup-4-invited');
   await clickLastButton(page, t('setup.finish'));
   await clickLastButton(page, t('calendar.houseInfo'));
+  await expect(page.getByRole('status')).toBeHidden();
   await capture('house-empty');
 });
 

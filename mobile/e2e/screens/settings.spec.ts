@@ -35,6 +35,7 @@ test('settings, as an owner', async ({ page, context, signIn, capture, t }) => {
 
   await context.setOffline(true);
   await expect(page.getByRole('button', { name: t('settings.property.title') })).toBeDisabled();
+  await page.getByText(t('offline.title')).last().scrollIntoViewIfNeeded();
   await capture('settings-offline');
 });
 

@@ -31,7 +31,7 @@ test('link, steps and offline', async ({ page, context, signIn, capture, t }) =>
   await capture('sharing-link');
 
   await clickButton(page, t('sharing.guides.google.name'));
-  await page.getByText(t('sharing.subscribe.delay')).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { expanded: true }).evaluate((row) => row.scrollIntoView());
   await capture('sharing-steps');
 
   await clickButton(page, t('sharing.guides.google.name'));

@@ -21,7 +21,7 @@ export function OverlayButton({
   disabled,
 }: OverlayButtonProps): ReactElement {
   return (
-    <View style={styles.pill}>
+    <View style={[styles.pill, disabled && styles.opaque]}>
       <Touchable
         aria-label={label}
         disabled={disabled}
@@ -47,6 +47,7 @@ export function OverlayButton({
 
 const styles = StyleSheet.create({
   pill: { borderRadius: radii.pill, backgroundColor: fixedColors.scrim },
+  opaque: { backgroundColor: fixedColors.black },
   target: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

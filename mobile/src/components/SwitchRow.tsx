@@ -23,6 +23,7 @@ export function SwitchRow({
   return (
     <ListRow
       title={title}
+      titleColor={disabled ? 'textSecondary' : 'text'}
       subtitle={subtitle}
       trailing={
         <Switch

@@ -1,4 +1,11 @@
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { playSuccessHaptic } from '../lib/haptics';
 import { PaletteContext } from '../store/palette';
@@ -9,6 +16,8 @@ const DURATION_MS: Record<ToastMessage['tone'], number> = { success: 2500, dange
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [message, setMessage] = useState<ToastMessage | null>(null);
+  // In the screen's own palette, a toast looks like one of its buttons.
+  const inversePaletteName = useContext(PaletteContext) === 'light' ? 'dark' : 'light';
 
   useEffect(() => {
     if (!message) return;
@@ -31,8 +40,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={toast}>
       {children}
-      {/* A light toast would blend in with the light theme's cards and buttons. */}
-      <PaletteContext value="dark">{message && <ToastOverlay {...message} />}</PaletteContext>
+      <PaletteContext value={inversePaletteName}>
+        {message && <ToastOverlay {...message} />}
+      </PaletteContext>
     </ToastContext>
   );
 }

@@ -24,8 +24,12 @@ export function listKeyFacts(
       label: t('house.facts.size'),
       value: sizeSqm && t('house.facts.sizeValue', { size: sizeSqm }),
     },
-    { icon: 'grid-outline', label: t('house.facts.rooms'), value: rooms },
-    { icon: 'bed-outline', label: t('house.facts.bedrooms'), value: bedrooms },
+    { icon: 'grid-outline', label: t('house.facts.roomUnit', { count: rooms ?? 0 }), value: rooms },
+    {
+      icon: 'bed-outline',
+      label: t('house.facts.bedroomUnit', { count: bedrooms ?? 0 }),
+      value: bedrooms,
+    },
     {
       icon: 'flame-outline',
       label: t('house.facts.heating'),

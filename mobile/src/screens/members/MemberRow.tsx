@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { RoleBadge } from '../../components/RoleBadge';
 import { Text } from '../../components/Text';
 import { useCurrentUser } from '../../store/session';
+import { REGULAR_WINDOW_WIDTH } from '../../theme';
 
 /** Above this font scale, a badge leaves too little width for the name. */
 const MAX_BADGE_FONT_SCALE = 1.3;
@@ -20,7 +21,8 @@ interface MemberRowProps {
 export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const isCurrentUser = useCurrentUser().id === member.userId;
-  const hasBadge = useWindowDimensions().fontScale <= MAX_BADGE_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const hasBadge = fontScale <= MAX_BADGE_FONT_SCALE;
   const roleName = t(`common.roles.${member.role}`);
   return (
     <ListRow
@@ -35,7 +37,7 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
       subtitleLineCount={hasBadge ? 1 : 2}
       leading={<Avatar name={member.displayName} colorIndex={member.colorIndex} />}
       trailing={hasBadge && <RoleBadge role={member.role} />}
-      chevron={!!onPress}
+      chevron={!!onPress && width >= REGULAR_WINDOW_WIDTH}
       onPress={onPress}
     />
   );

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -9,6 +8,7 @@ import { useCurrentUser } from '../../store/session';
 import { spacing } from '../../theme';
 import { NotificationSettings } from '../push/NotificationSettings';
 import { AccountSection } from './AccountSection';
+import { ProfileAvatar } from './ProfileAvatar';
 import { PropertySection } from './PropertySection';
 
 export function SettingsScreen({ navigation, route }: AppScreenProps<'Settings'>): ReactElement {
@@ -19,7 +19,7 @@ export function SettingsScreen({ navigation, route }: AppScreenProps<'Settings'>
         <ListRow
           title={user.displayName}
           subtitle={user.email}
-          leading={<Avatar name={user.displayName} colorIndex={0} size={44} />}
+          leading={<ProfileAvatar propertyId={route.params?.propertyId} />}
           chevron
           onPress={() => navigation.navigate('EditProfile')}
         />
